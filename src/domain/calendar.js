@@ -1,0 +1,43 @@
+// A localDate is a 'YYYY-MM-DD' string. It has no time zone, so travel and clock changes never
+// move it, and string comparison orders it chronologically.
+
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+export const DAYS_PER_WEEK = 7;
+
+/** Accepts a Date or a timestamp in milliseconds. */
+export function toLocalDate(instant) {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the Date at which localDate begins in the current time zone. */
+export function parseLocalDate(localDate) {
+  return parseISO(localDate);
+}
+
+export function addLocalDays(localDate, dayCount) {
+  return toLocalDate(addDays(parseLocalDate(localDate), dayCount));
+}
+
+export function countDaysBetween(fromDate, toDate) {
+  return differenceInCalendarDays(parseLocalDate(toDate), parseLocalDate(fromDate));
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getDayIndex(localDate) {
+  return getISODay(parseLocalDate(localDate)) - 1;
+}
+
+export function getWeekStart(localDate) {
+  return addLocalDays(localDate, -getDayIndex(localDate));
+}
+
+/** Returns the inclusive Monday-to-Sunday range that contains localDate. */
+export function getWeekRange(localDate) {
+  const fromDate = getWeekStart(localDate);
+  return { fromDate, toDate: addLocalDays(fromDate, DAYS_PER_WEEK - 1) };
+}

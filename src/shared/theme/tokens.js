@@ -1,0 +1,60 @@
+const GREEN = '#3DDC84';
+const AMBER = '#FFB02E';
+const BLUE = '#6EA8FF';
+const VIOLET = '#B78CFF';
+
+export const colors = {
+  background: '#0B0C0F',
+  surface: '#15171B',
+  surfaceVariant: '#1D2026',
+  outline: '#2B2F37',
+  selected: '#31363F',
+  inactive: '#3B404A',
+  scrim: '#000000B3',
+  pressed: '#FFFFFF1F',
+
+  textPrimary: '#F5F6F8',
+  textSecondary: '#A6ACB6',
+  textLabel: '#8A919D',
+  onAccent: '#120B0A',
+
+  brand: '#FF5F4A',
+  destructive: '#FF7A7A',
+  positive: GREEN,
+  caution: AMBER,
+  info: BLUE,
+  highlight: VIOLET,
+};
+
+export const workoutColors = {
+  easy: GREEN,
+  tempo: AMBER,
+  interval: '#FF6B9D',
+  long: BLUE,
+  walkrun: VIOLET,
+  test5k: '#4FD8E8',
+};
+
+export const fontFamilies = {
+  regular: 'Inter_400Regular',
+  semiBold: 'Inter_600SemiBold',
+  extraBold: 'Inter_800ExtraBold',
+  monoRegular: 'ChivoMono_400Regular',
+  monoBold: 'ChivoMono_700Bold',
+};
+
+export const space = { tiny: 4, small: 8, stack: 10, medium: 12, card: 16, gutter: 20, large: 28 };
+
+export const radii = { bar: 5, control: 12, row: 16, card: 20, sheet: 28, pill: 999 };
+
+export const touchSizes = { minimum: 48, main: 56, running: 64 };
+
+export const iconSizes = { small: 14, medium: 20, large: 28 };
+
+export const MAX_FONT_SCALE = 1.3;
+
+/** Returns a six-digit hexColor with an opacity from 0 to 1 appended as its alpha channel. */
+export function applyOpacity(hexColor, opacity) {
+  const alphaHex = Math.round(opacity * 255).toString(16);
+  return `${hexColor}${alphaHex.padStart(2, '0')}`;
+}
