@@ -1,3 +1,4 @@
+import { createBackupService } from './backup/backupService';
 import { createServiceContext } from './createServiceContext';
 import { connectRunFeedback } from './device/connectRunFeedback';
 import { createWidgetService } from './device/widgetService';
@@ -26,6 +27,7 @@ export function createServices(platform) {
     goal: createGoalService(context),
     history: createHistoryService(context),
     progress: createProgressService(context),
+    backup: createBackupService(context, { plan, recorder }),
     widget: createWidgetService(context, { plan }),
     lifecycle: createLifecycleService(context, { plan, recorder }),
     platform,

@@ -7,6 +7,7 @@ import forms from './en/forms.json';
 import home from './en/home.json';
 import onboarding from './en/onboarding.json';
 import plan from './en/plan.json';
+import profile from './en/profile.json';
 import progress from './en/progress.json';
 import recorder from './en/recorder.json';
 import run from './en/run.json';
@@ -14,6 +15,7 @@ import settings from './en/settings.json';
 import summary from './en/summary.json';
 import tools from './en/tools.json';
 import units from './en/units.json';
+import weight from './en/weight.json';
 import workout from './en/workout.json';
 
 const translation = {
@@ -24,6 +26,7 @@ const translation = {
   home,
   onboarding,
   plan,
+  profile,
   progress,
   recorder,
   run,
@@ -31,6 +34,7 @@ const translation = {
   summary,
   tools,
   units,
+  weight,
   workout,
 };
 
