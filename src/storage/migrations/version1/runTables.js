@@ -18,6 +18,8 @@ export const RUN_TABLES_SQL = `
     workoutType TEXT,
     -- The planned steps of a guided run; NULL without guidance.
     stepsJson TEXT CHECK (stepsJson IS NULL OR json_valid(stepsJson)),
+    -- The recorder's state at savedAt, from which an unfinished run is restored.
+    checkpointJson TEXT CHECK (checkpointJson IS NULL OR json_valid(checkpointJson)),
     CHECK ((state = 'finished') = (endedAt IS NOT NULL))
   ) STRICT;
   CREATE INDEX RunByDate ON Run (state, localDate, startedAt);

@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+
+import { toLiveRun } from '@/domain/recording/liveRun';
+import { dequeueRows } from '@/domain/recording/pendingRows';
+
+/**
+ * @typedef {object} RecorderState
+ * @property {import('@/domain/recording/liveRun').LiveRun|null} run Replaced on every tick, batch
+ *   of fixes and command. A restored run is first published with its saved totals.
+ * @property {{ lat: number, lon: number, polylineIndex: number }[]} route The points to draw.
+ */
+
+/** Holds the current recording and publishes it in a zustand store of RecorderState. */
+export function createRecordingStore() {
+  const store = createStore(() => ({ run: null, route: [] }));
+  let currentRecording = null;
+
+  function setRecording(recording, addedPoints = []) {
+    currentRecording = recording;
+    store.setState(({ route }) => ({
+      run: toLiveRun(recording),
+      route: addedPoints.length === 0 ? route : route.concat(addedPoints),
+    }));
+  }
+
+  function clearRecording() {
+    currentRecording = null;
+    store.setState({ run: null, route: [] });
+  }
+
+  return {
+    store,
+    getRecording: () => currentRecording,
+    setRecording,
+    clearRecording,
+    setRoute: (route) => store.setState({ route }),
+    /** Notifies no subscriber, because saving changes nothing that they see. */
+    markRowsSaved(savedRows) {
+      currentRecording = dequeueRows(currentRecording, savedRows);
+    },
+  };
+}

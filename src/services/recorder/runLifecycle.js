@@ -1,0 +1,118 @@
+import {
+  getTotals,
+  isRunTooShort,
+  pauseRecording,
+  startRecording,
+} from '@/domain/recording/recording';
+import { roundStepSpeeds } from '@/domain/workoutSteps';
+import { claimWorkout } from '@/services/plan/claimWorkout';
+import { propagateRunChange } from '@/services/propagateRunChange';
+import { i18n } from '@/shared/i18n/i18n';
+import { selectProfile } from '@/storage/profileRepository';
+import { deleteRecording, finishRecording, insertRecording } from '@/storage/recordingRepository';
+
+/**
+ * @typedef {object} StartOptions
+ * @property {'treadmill'|'outdoor'} mode
+ * @property {number} [workoutId] The planned workout, which moves to today.
+ * @property {boolean} [isGuided] False runs workoutId as a free run. Defaults to true.
+ * @property {number} [speedKmh] Required for a free treadmill run, as is inclinePct.
+ * @property {number} [inclinePct]
+ *
+ * @typedef {{ status: 'saved'|'tooShort'|'failed'|'noRun', runId?: number }} FinishResult
+ */
+
+/** Creates and ends runs. The recorder serialises the calls. */
+export function createRunLifecycle(context, { recordingStore, saver }) {
+  const { commitChange, getToday, showToast } = context;
+  const { clock, location, logger } = context.platform;
+
+  async function insertRun(transaction, { mode, workoutId, isGuided = true, ...settings }) {
+    const { weightKg, units } = await selectProfile(transaction);
+    const claimed =
+      workoutId && (await claimWorkout(transaction, { workoutId, today: getToday() }));
+    const workout =
+      claimed && isGuided ? { ...claimed, steps: roundStepSpeeds(claimed.steps, units) } : null;
+    const nowMs = clock.getTimeMs();
+    const recording = startRecording({ mode, weightKg, workout, settings, nowMs });
+    return { ...recording, id: await insertRecording(transaction, recording, claimed?.id) };
+  }
+
+  function propagateChange(transaction, { id, localDate }) {
+    return propagateRunChange(transaction, { runId: id, localDate, today: getToday() });
+  }
+
+  /** Makes `recording`, which the database already holds, the current one. */
+  function openRun(recording) {
+    saver.markSaved(recording);
+    recordingStore.setRecording(recording);
+  }
+
+  async function closeRun() {
+    recordingStore.clearRecording();
+    await location.stopUpdates().catch(logger.logError);
+  }
+
+  /**
+   * Returns the id of the new run, or of the run that is already in progress. Returns null, and
+   * creates no run, when an outdoor run has no location access.
+   *
+   * @param {StartOptions} options
+   */
+  async function startRun(options) {
+    if (recordingStore.getRecording()) return recordingStore.getRecording().id;
+    if (options.mode === 'outdoor') {
+      const access = await location.getAccess();
+      if (access.status !== 'granted') return null;
+      await location.startUpdates();
+    }
+    try {
+      const recording = await commitChange((transaction) => insertRun(transaction, options));
+      openRun(recording);
+      return recording.id;
+    } catch (error) {
+      await closeRun();
+      throw error;
+    }
+  }
+
+  async function discardRun(recording) {
+    await commitChange(async (transaction) => {
+      const wasDeleted = await deleteRecording(transaction, recording);
+      if (wasDeleted) await propagateChange(transaction, recording);
+    });
+    await closeRun();
+  }
+
+  async function commitFinish(recording) {
+    if (isRunTooShort(getTotals(recording))) {
+      await discardRun(recording);
+      showToast(i18n.t('recorder.tooShort'));
+      return { status: 'tooShort' };
+    }
+    await commitChange(async (transaction) => {
+      await finishRecording(transaction, recording);
+      await propagateChange(transaction, recording);
+    });
+    await closeRun();
+    return { status: 'saved', runId: recording.id };
+  }
+
+  /**
+   * Ends the run at the last update of `recording`. If the write fails, the run is kept, paused.
+   *
+   * @returns {Promise<FinishResult>}
+   */
+  async function finishRun(recording) {
+    try {
+      return await commitFinish(recording);
+    } catch (error) {
+      logger.logError(error);
+      recordingStore.setRecording({ ...pauseRecording(recording), hasFinishFailed: true });
+      saver.markSaveFailed();
+      return { status: 'failed' };
+    }
+  }
+
+  return { startRun, finishRun, discardRun, openRun, closeRun };
+}

@@ -1,0 +1,117 @@
+import { NO_PENDING_ROWS } from '@/domain/recording/pendingRows';
+import { getFinalTotals, getRowsToSave, getTotals } from '@/domain/recording/recording';
+
+import { insertRow, updateRow } from './rowStatements';
+
+function toIsoText(timestampMs) {
+  return new Date(timestampMs).toISOString();
+}
+
+function toProgressColumns(recording) {
+  const { timer, segment, track, interruption } = recording;
+  // The steps never change, so they are written once, to stepsJson.
+  const guidance = recording.guidance && { ...recording.guidance, steps: undefined };
+  return {
+    ...getTotals(recording),
+    state: timer.isPaused ? 'paused' : 'active',
+    savedAt: toIsoText(timer.updatedAtMs),
+    checkpointJson: JSON.stringify({ timer, guidance, segment, track, interruption }),
+  };
+}
+
+async function upsertChildRows(connection, recording) {
+  const { segments, steps, trackPoints } = getRowsToSave(recording);
+  for (const { startSec, endSec, speedKmh, inclinePct } of segments) {
+    await connection.runAsync(
+      `INSERT INTO RunSegment (runId, startSec, endSec, speedKmh, inclinePct) VALUES (?, ?, ?, ?, ?)
+       ON CONFLICT (runId, startSec) DO UPDATE
+       SET endSec = excluded.endSec, speedKmh = excluded.speedKmh, inclinePct = excluded.inclinePct`,
+      [recording.id, startSec, endSec, speedKmh, inclinePct],
+    );
+  }
+  for (const { stepIndex, startSec, endSec } of steps) {
+    await connection.runAsync(
+      'INSERT OR REPLACE INTO RunStep (runId, stepIndex, startSec, endSec) VALUES (?, ?, ?, ?)',
+      [recording.id, stepIndex, startSec, endSec],
+    );
+  }
+  for (const point of trackPoints) {
+    const { monotonicMs, lat, lon, accuracyM, elapsedMs, distanceM, polylineIndex } = point;
+    await connection.runAsync(
+      `INSERT INTO TrackPoint (runId, t, lat, lon, accuracyM, elapsedMs, distanceM, polylineIndex)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      [recording.id, monotonicMs, lat, lon, accuracyM, elapsedMs, distanceM, polylineIndex],
+    );
+  }
+}
+
+/** Inserts the Run row of a new recording and returns its id. */
+export async function insertRecording(connection, recording, plannedWorkoutId) {
+  const { mode, localDate, weightKg, workoutType, guidance, timer } = recording;
+  const id = await insertRow(connection, 'Run', {
+    mode,
+    startedAt: toIsoText(timer.span.startMs),
+    localDate,
+    weightKg,
+    plannedWorkoutId,
+    workoutType,
+    stepsJson: guidance && JSON.stringify(guidance.steps),
+    ...toProgressColumns(recording),
+  });
+  await upsertChildRows(connection, { ...recording, id });
+  return id;
+}
+
+export async function updateRecording(connection, recording) {
+  await updateRow(connection, 'Run', recording.id, toProgressColumns(recording));
+  await upsertChildRows(connection, recording);
+}
+
+/** Stores the recording as a finished run that ended at its last active moment. */
+export async function finishRecording(connection, recording) {
+  await updateRow(connection, 'Run', recording.id, {
+    ...getFinalTotals(recording),
+    state: 'finished',
+    savedAt: toIsoText(recording.timer.updatedAtMs),
+    endedAt: toIsoText(recording.timer.span.endMs),
+    checkpointJson: null,
+  });
+  await upsertChildRows(connection, recording);
+  await connection.runAsync('DELETE FROM RunSegment WHERE runId = ? AND startSec = endSec', [
+    recording.id,
+  ]);
+}
+
+/** Returns false when the run's row had already been deleted. */
+export async function deleteRecording(connection, recording) {
+  const { changes } = await connection.runAsync(
+    "DELETE FROM Run WHERE id = ? AND state != 'finished'",
+    [recording.id],
+  );
+  return changes > 0;
+}
+
+/** Returns the unfinished run as of its last write, or null. It reads one row. */
+export async function selectRecording(connection) {
+  const row = await connection.getFirstAsync(
+    `SELECT id, mode, localDate, weightKg, workoutType, stepsJson, checkpointJson
+     FROM Run WHERE state IN ('active', 'paused')`,
+  );
+  if (!row) return null;
+  const { stepsJson, checkpointJson, ...columns } = row;
+  const checkpoint = JSON.parse(checkpointJson);
+  return {
+    ...columns,
+    ...checkpoint,
+    guidance: checkpoint.guidance && { ...checkpoint.guidance, steps: JSON.parse(stepsJson) },
+    hasFinishFailed: false,
+    pendingRows: NO_PENDING_ROWS,
+  };
+}
+
+export function selectRoutePoints(connection, runId) {
+  return connection.getAllAsync(
+    'SELECT lat, lon, polylineIndex FROM TrackPoint WHERE runId = ? ORDER BY t',
+    [runId],
+  );
+}
