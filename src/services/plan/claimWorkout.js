@@ -1,3 +1,18 @@
-export async function claimWorkout() {
-  return null;
+import { getDayIndex, getWeekStart } from '@/domain/calendar';
+import { selectWeek } from '@/storage/planWeekRepository';
+import { selectWorkout } from '@/storage/planWorkoutRepository';
+
+import { saveWorkoutDay } from './moveWorkout';
+
+/**
+ * Returns the workout that a run is starting from, or null if it no longer exists. An undone
+ * workout of today's week moves to today, because a run matches only the workouts of its own date.
+ */
+export async function claimWorkout(transaction, { workoutId, today }) {
+  const week = await selectWeek(transaction, getWeekStart(today));
+  const workout = week?.workouts.find(({ id }) => id === workoutId);
+  if (workout?.state === 'planned') {
+    await saveWorkoutDay(transaction, { week, workout, day: getDayIndex(today) });
+  }
+  return selectWorkout(transaction, workoutId);
 }

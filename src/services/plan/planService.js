@@ -1,3 +1,33 @@
-export function createPlanService() {
-  return { closeElapsedWeeks: async () => {} };
+import { selectCurrentWeek, selectWeek } from '@/storage/planWeekRepository';
+import { selectWorkout } from '@/storage/planWorkoutRepository';
+
+import { closeDueWeeks, findDueWeek } from './closeWeeks';
+import { keepStepSpeeds } from './keepStepSpeeds';
+import { loadTrainingSpeeds } from './loadTrainingSpeeds';
+import { moveWorkout } from './moveWorkout';
+import { keepLastWeekDistance, restartVolume } from './rebuildWeek';
+
+export function createPlanService({ database, commitChange, getToday }) {
+  /** Every announced change updates the widget, which calls this, so it announces only if needed. */
+  async function closeElapsedWeeks() {
+    const today = getToday();
+    const dueWeek = await database.read((connection) => findDueWeek(connection, today));
+    if (dueWeek) await commitChange((transaction) => closeDueWeeks(transaction, today));
+  }
+
+  return {
+    closeElapsedWeeks,
+    getCurrentWeek: () => database.read(selectCurrentWeek),
+    getWeek: (weekStart) => database.read((connection) => selectWeek(connection, weekStart)),
+    getWorkout: (workoutId) => database.read((connection) => selectWorkout(connection, workoutId)),
+    getTrainingSpeeds: () => database.read(loadTrainingSpeeds),
+    moveWorkout: ({ workoutId, day }) =>
+      commitChange((transaction) =>
+        moveWorkout(transaction, { workoutId, day, today: getToday() }),
+      ),
+    keepLastWeekDistance: () => commitChange(keepLastWeekDistance),
+    restartVolume: () => commitChange((transaction) => restartVolume(transaction, getToday())),
+    keepStepSpeeds: (stepSpeeds, workoutType) =>
+      commitChange((transaction) => keepStepSpeeds(transaction, { stepSpeeds, workoutType })),
+  };
 }

@@ -1,1 +1,17 @@
-export async function reconcilePlan() {}
+import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '@/domain/calendar';
+import { selectWeek } from '@/storage/planWeekRepository';
+
+import { closeDueWeeks } from './closeWeeks';
+import { correctWeek } from './rebuildWeek';
+import { updateWeekProgress } from './updateWeekProgress';
+
+/** Updates the plan after a run on localDate was finished, added, edited, deleted or discarded. */
+export async function reconcilePlan(transaction, { localDate, today }) {
+  const weekStart = getWeekStart(localDate);
+  await updateWeekProgress(transaction, weekStart);
+
+  const nextWeek = await selectWeek(transaction, addLocalDays(weekStart, DAYS_PER_WEEK));
+  if (nextWeek?.state === 'current') await correctWeek(transaction, nextWeek);
+
+  await closeDueWeeks(transaction, today);
+}

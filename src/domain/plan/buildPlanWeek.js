@@ -1,0 +1,125 @@
+/**
+ * Everything besides earlier weeks that a week depends on.
+ *
+ * @typedef {object} PlanInputs
+ * @property {object} goal
+ * @property {object} baseline
+ * @property {number[]|null} runDays The runner's chosen days, or null to let the plan choose.
+ * @property {number} referenceSpeedKmh
+ * @property {object[]} keptSpeeds
+ */
+
+import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '../calendar';
+import { clamp } from '../math';
+import { calculateNextContinuousRunMin, getInitialContinuousRunMin } from './continuousRunning';
+import { MIN_WORKOUT_DISTANCE_M, sumTargetDistanceM } from './planDistance';
+import { excludeRaceRestDays, getRaceDay, getRacePhase } from './racePhase';
+import { scheduleOpeningWorkout } from './rearrangeWorkouts';
+import { DEFAULT_RUN_DAYS } from './runDays';
+import { scheduleWorkouts } from './scheduleWorkouts';
+import { calculateTrainingSpeeds } from './trainingSpeeds';
+import {
+  calculateFirstWeekDistanceM,
+  calculateNextVolume,
+  createVolume,
+  getPreTaperDistanceM,
+} from './weeklyVolume';
+
+const WORKOUT_COUNT_LIMITS = { min: 3, max: 5 };
+
+/** Returns the days, distanceM and preferredCount of a WeekOutline. */
+function chooseSchedule({ goal, baseline, runDays }, phase, volume) {
+  const allowedDays = runDays ?? DEFAULT_RUN_DAYS;
+  const days = excludeRaceRestDays(allowedDays, { phase, goal });
+  if (days.length === 0) {
+    const lastDay = allowedDays.findLast((day) => day !== getRaceDay({ phase, goal }));
+    return { days: [lastDay], distanceM: MIN_WORKOUT_DISTANCE_M, preferredCount: 1 };
+  }
+  const { min, max } = WORKOUT_COUNT_LIMITS;
+  return {
+    days,
+    distanceM: Math.max(MIN_WORKOUT_DISTANCE_M, volume.distanceM),
+    preferredCount: runDays?.length ?? clamp(baseline.runsPerWeek, min, max),
+  };
+}
+
+function buildFullWeek(inputs, { weekStart, weekNumber, phase, volume, continuousRunMin }) {
+  const { goal, runDays, referenceSpeedKmh } = inputs;
+  const ability = { speeds: calculateTrainingSpeeds(inputs), continuousRunMin };
+  const schedule = chooseSchedule(inputs, phase, volume);
+  const workouts = scheduleWorkouts({ ...schedule, weekNumber, phase, goal, ability });
+  return {
+    goal,
+    weekStart,
+    weekNumber,
+    startDay: null,
+    phase,
+    volumeReason: volume.reason,
+    basisDistanceM: volume.basisDistanceM,
+    fullDistanceM: sumTargetDistanceM(workouts),
+    continuousRunMin,
+    referenceSpeedKmh,
+    runDays,
+    workouts,
+  };
+}
+
+/**
+ * Builds the week in which the plan starts or restarts, with only the workouts from startDate on.
+ *
+ * @param {PlanInputs} inputs
+ */
+export function buildStartingWeek(inputs, { startDate, weekNumber }) {
+  const weekStart = getWeekStart(startDate);
+  const startDay = getDayIndex(startDate);
+  const { easyKmh } = calculateTrainingSpeeds(inputs);
+  const { phase, volumeShare } = getRacePhase({ goal: inputs.goal, weekStart });
+  const distanceM = calculateFirstWeekDistanceM(inputs.baseline, easyKmh);
+  const week = buildFullWeek(inputs, {
+    weekStart,
+    weekNumber,
+    phase,
+    volume: createVolume(phase === 'build' ? 'start' : phase, distanceM, volumeShare),
+    continuousRunMin: getInitialContinuousRunMin(inputs.baseline),
+  });
+  // A restart in race week must not move a run into the rest days around the race.
+  if (phase === 'race') return { ...week, startDay: 0 };
+
+  const workouts = scheduleOpeningWorkout(week.workouts, startDay);
+  return { ...week, startDay, workouts: workouts.filter(({ day }) => day >= startDay) };
+}
+
+function chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance }) {
+  if (phase !== 'build')
+    return createVolume(phase, getPreTaperDistanceM(previousWeek), volumeShare);
+  const volume = calculateNextVolume(previousWeek);
+  return keepsDistance && volume.distanceM < previousWeek.fullDistanceM
+    ? createVolume('kept', previousWeek.fullDistanceM)
+    : volume;
+}
+
+/**
+ * Builds the week after previousWeek. With keepsDistance, the weekly rule cannot shrink it.
+ *
+ * @param {PlanInputs} inputs
+ */
+export function buildNextWeek(inputs, previousWeek, { keepsDistance = false } = {}) {
+  const weekStart = addLocalDays(previousWeek.weekStart, DAYS_PER_WEEK);
+  const { phase, volumeShare } = getRacePhase({
+    goal: inputs.goal,
+    weekStart,
+    previousPhase: previousWeek.phase,
+  });
+  const volume = chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance });
+  const week = buildFullWeek(inputs, {
+    weekStart,
+    weekNumber: previousWeek.weekNumber + 1,
+    phase,
+    volume,
+    continuousRunMin: calculateNextContinuousRunMin(previousWeek, inputs.baseline),
+  });
+
+  if (week.fullDistanceM > volume.distanceM) return { ...week, volumeReason: 'floor' };
+  const isAtCeiling = phase === 'build' && week.fullDistanceM < volume.distanceM;
+  return isAtCeiling ? { ...week, volumeReason: 'ceiling' } : week;
+}

@@ -1,0 +1,55 @@
+import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
+import { getRaceDay } from './racePhase';
+
+const OPENING_TYPES = ['easy', 'walkrun'];
+
+/** An open workout can still be moved or replaced. */
+export function isWorkoutOpen(workout) {
+  return workout.state === 'planned' && !workout.isInProgress;
+}
+
+/** Returns `workouts` with movedWorkout on `day`. A workout on that day takes the vacated one. */
+export function swapWorkoutDay(workouts, movedWorkout, day) {
+  return workouts.map((workout) => {
+    if (workout === movedWorkout) return { ...workout, day };
+    return workout.day === day ? { ...workout, day: movedWorkout.day } : workout;
+  });
+}
+
+/** Moves an easy run or walk-run to startDay, so that a plan never opens with a hard workout. */
+export function scheduleOpeningWorkout(workouts, startDay) {
+  const candidates = workouts.filter((workout) => OPENING_TYPES.includes(workout.type));
+  const openingWorkout = candidates.findLast(({ day }) => day <= startDay) ?? candidates[0];
+  // Two chosen run days can hold just a quality session and the long run.
+  return swapWorkoutDay(workouts, openingWorkout ?? workouts[0], startDay);
+}
+
+/**
+ * Returns the newWorkouts of a rebuilt week without those that lockedWorkouts, which are done or in
+ * progress, already stand for. None of the result shares a day with a locked workout.
+ */
+export function omitReplacedWorkouts(newWorkouts, lockedWorkouts) {
+  return lockedWorkouts.reduce((workouts, { type, day }) => {
+    const sameTypeWorkouts = workouts.filter((workout) => workout.type === type);
+    const counterpart =
+      sameTypeWorkouts.find((workout) => workout.day === day) ?? sameTypeWorkouts[0];
+    const alignedWorkouts = counterpart ? swapWorkoutDay(workouts, counterpart, day) : workouts;
+    return alignedWorkouts.filter((workout) => workout.day !== day);
+  }, newWorkouts);
+}
+
+/** Describes each day of `week` as a destination for `workout`. */
+export function listMoveTargets(week, workout, today) {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, day) => {
+    const localDate = addLocalDays(week.weekStart, day);
+    const dayWorkouts = week.workouts.filter((candidate) => candidate.day === day);
+    const isRaceDay = day === getRaceDay(week);
+    const isAvailable =
+      isWorkoutOpen(workout) &&
+      day !== workout.day &&
+      localDate >= today &&
+      !isRaceDay &&
+      dayWorkouts.every(isWorkoutOpen);
+    return { day, localDate, workouts: dayWorkouts, isRaceDay, isAvailable };
+  });
+}

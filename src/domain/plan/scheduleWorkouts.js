@@ -1,0 +1,64 @@
+/**
+ * What a week's workouts must satisfy.
+ *
+ * @typedef {object} WeekOutline
+ * @property {number} distanceM
+ * @property {number[]} days The days that may hold a workout.
+ * @property {number} preferredCount The number of workouts, unless the limits need another.
+ * @property {number} weekNumber
+ * @property {'build'|'taper'|'race'|'recovery'} phase
+ * @property {object} goal
+ * @property {import('./buildWorkout').Ability} ability
+ */
+
+import { sumBy } from '../math';
+import { buildWorkout } from './buildWorkout';
+import { DISTANCE_INCREMENT_M } from './planDistance';
+import { createSlots } from './workoutSlots';
+
+const sumMinDistanceM = (slots) => sumBy(slots, (slot) => slot.minDistanceM);
+const sumMaxDistanceM = (slots) => sumBy(slots, (slot) => slot.maxDistanceM);
+
+/** Adds days while the workouts would be too long, and removes days while they would be too short. */
+function chooseSlots(outline) {
+  const { distanceM, days, preferredCount } = outline;
+  let slots = createSlots(outline, Math.min(preferredCount, days.length));
+  while (slots.length < days.length && sumMaxDistanceM(slots) < distanceM) {
+    slots = createSlots(outline, slots.length + 1);
+  }
+  while (sumMinDistanceM(slots) > distanceM) {
+    slots = createSlots(outline, slots.length - 1);
+  }
+  return slots;
+}
+
+/**
+ * Starts each slot at its minimum and gives each further increment to the slot that is furthest
+ * below its relative size. Distance that no slot can hold is dropped.
+ */
+function allocateDistance(slots, totalM) {
+  const allocations = slots.map((slot) => ({ ...slot, distanceM: slot.minDistanceM }));
+  const getLoad = ({ distanceM, relativeSize }) => distanceM / relativeSize;
+
+  for (let sumM = sumMinDistanceM(slots); sumM < totalM; sumM += DISTANCE_INCREMENT_M) {
+    const candidates = allocations.filter((slot) => slot.distanceM < slot.maxDistanceM);
+    if (candidates.length === 0) break;
+    const leastLoaded = candidates.reduce((least, slot) =>
+      getLoad(slot) < getLoad(least) ? slot : least,
+    );
+    leastLoaded.distanceM += DISTANCE_INCREMENT_M;
+  }
+  return allocations;
+}
+
+/**
+ * Returns the workouts of a full week, ordered by day. Their distances add up to outline.distanceM,
+ * or to the most that their limits allow.
+ *
+ * @param {WeekOutline} outline
+ */
+export function scheduleWorkouts(outline) {
+  return allocateDistance(chooseSlots(outline), outline.distanceM)
+    .map(({ type, day, distanceM }) => ({ day, ...buildWorkout(type, distanceM, outline.ability) }))
+    .sort((first, second) => first.day - second.day);
+}

@@ -1,0 +1,50 @@
+import { calculateDistanceM, calculateDurationSec } from '../../speed';
+import { SECONDS_PER_MINUTE } from '../../units';
+import { roundPlanDistance } from '../planDistance';
+import { createStep, repeatSteps, sumStepDistanceM } from './createSteps';
+
+const WALK_BREAK_SEC = 60;
+// The multiple of continuousRunMin that may be run without a walk break.
+const MAX_UNBROKEN_FACTOR = 1.5;
+const MIN_RACE_PACE_RUN_M = 12000;
+const RACE_PACE_SHARE = 0.2;
+
+function getMaxUnbrokenSec({ continuousRunMin }) {
+  return continuousRunMin * MAX_UNBROKEN_FACTOR * SECONDS_PER_MINUTE;
+}
+
+function createWalkBreak({ speeds }) {
+  return createStep('walk', speeds.walkKmh, { durationSec: WALK_BREAK_SEC });
+}
+
+/** Covers distanceM at speedKmh, with as few walk breaks as the runner's ability allows. */
+function buildSteadySteps({ kind, speedKmh, distanceM }, ability) {
+  const runSec = Math.floor(ability.continuousRunMin) * SECONDS_PER_MINUTE;
+  const cycle = [createStep(kind, speedKmh, { durationSec: runSec }), createWalkBreak(ability)];
+  const excessM = Math.max(0, distanceM - calculateDistanceM(speedKmh, getMaxUnbrokenSec(ability)));
+  const cycleSteps = repeatSteps(cycle, Math.ceil(Math.round(excessM) / sumStepDistanceM(cycle)));
+  const remainingM = roundPlanDistance(distanceM - sumStepDistanceM(cycleSteps));
+  return [...cycleSteps, createStep(kind, speedKmh, { distanceM: remainingM })];
+}
+
+export function buildEasySteps(distanceM, ability) {
+  return buildSteadySteps({ kind: 'easy', speedKmh: ability.speeds.easyKmh, distanceM }, ability);
+}
+
+export function buildLongSteps(distanceM, ability) {
+  const { easyKmh, racePaceKmh } = ability.speeds;
+  if (racePaceKmh === null || distanceM < MIN_RACE_PACE_RUN_M) {
+    return buildEasySteps(distanceM, ability);
+  }
+
+  const racePaceM = roundPlanDistance(distanceM * RACE_PACE_SHARE);
+  const unbrokenSec =
+    calculateDurationSec(distanceM - racePaceM, easyKmh) +
+    calculateDurationSec(racePaceM, racePaceKmh);
+  const needsWalkBreak = Math.round(unbrokenSec) > getMaxUnbrokenSec(ability);
+  const finalSteps = [
+    ...(needsWalkBreak ? [createWalkBreak(ability)] : []),
+    ...buildSteadySteps({ kind: 'racePace', speedKmh: racePaceKmh, distanceM: racePaceM }, ability),
+  ];
+  return [...buildEasySteps(distanceM - sumStepDistanceM(finalSteps), ability), ...finalSteps];
+}

@@ -1,0 +1,63 @@
+import { RACE_DISTANCES_M } from '../../raceDistances';
+import { calculateDistanceM, calculateDurationSec } from '../../speed';
+import { SECONDS_PER_MINUTE } from '../../units';
+import { roundPlanDistance } from '../planDistance';
+import { alternateSteps, createStep, sumStepDistanceM } from './createSteps';
+
+// The warm-up's share of the distance outside the main steps. The cool-down takes the rest.
+const WARMUP_SHARE = 0.6;
+
+const TEMPO_WORK = { maxShare: 0.6, maxDurationSec: 30 * SECONDS_PER_MINUTE };
+const TEMPO_INCREMENT_M = 500;
+
+const INTERVAL_WORK = { maxShare: 0.4, maxDurationSec: 25 * SECONDS_PER_MINUTE };
+const MIN_REPEAT_COUNT = 3;
+const MAX_REPEAT_SEC = 5 * SECONDS_PER_MINUTE;
+const SHORT_REPEAT = { fastM: 400, recoverM: 200 };
+// Longest first. minWorkM is the total of fast running from which a repeat length is used.
+const LONG_REPEATS = [
+  { fastM: 1000, recoverM: 400, minWorkM: 5000 },
+  { fastM: 800, recoverM: 400, minWorkM: 4000 },
+  { fastM: 600, recoverM: 300, minWorkM: 3600 },
+];
+
+function calculateWorkDistanceM(distanceM, speedKmh, { maxShare, maxDurationSec }) {
+  return Math.min(distanceM * maxShare, calculateDistanceM(speedKmh, maxDurationSec));
+}
+
+function addWarmupAndCooldown(mainSteps, distanceM, speeds) {
+  const remainingM = distanceM - sumStepDistanceM(mainSteps);
+  const warmupM = roundPlanDistance(remainingM * WARMUP_SHARE);
+  return [
+    createStep('warmup', speeds.warmupKmh, { distanceM: warmupM }),
+    ...mainSteps,
+    createStep('cooldown', speeds.cooldownKmh, { distanceM: remainingM - warmupM }),
+  ];
+}
+
+export function buildTempoSteps(distanceM, { speeds }) {
+  const workM = calculateWorkDistanceM(distanceM, speeds.tempoKmh, TEMPO_WORK);
+  const tempoM = Math.floor(workM / TEMPO_INCREMENT_M) * TEMPO_INCREMENT_M;
+  const tempoStep = createStep('tempo', speeds.tempoKmh, { distanceM: tempoM });
+  return addWarmupAndCooldown([tempoStep], distanceM, speeds);
+}
+
+export function buildIntervalSteps(distanceM, { speeds }) {
+  const workM = calculateWorkDistanceM(distanceM, speeds.fastKmh, INTERVAL_WORK);
+  const isSuitable = ({ fastM, minWorkM }) =>
+    workM >= minWorkM && calculateDurationSec(fastM, speeds.fastKmh) <= MAX_REPEAT_SEC;
+  const { fastM, recoverM } = LONG_REPEATS.find(isSuitable) ?? SHORT_REPEAT;
+  const mainSteps = alternateSteps(
+    createStep('fast', speeds.fastKmh, { distanceM: fastM }),
+    createStep('recover', speeds.recoverKmh, { distanceM: recoverM }),
+    Math.max(MIN_REPEAT_COUNT, Math.floor(workM / fastM)),
+  );
+  return addWarmupAndCooldown(mainSteps, distanceM, speeds);
+}
+
+export function buildTest5kSteps(distanceM, { speeds }) {
+  const testStep = createStep('bestEffort', speeds.bestEffortKmh, {
+    distanceM: RACE_DISTANCES_M.fiveK,
+  });
+  return addWarmupAndCooldown([testStep], distanceM, speeds);
+}

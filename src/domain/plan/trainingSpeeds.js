@@ -1,0 +1,82 @@
+import { predictRaceTime } from '../prediction';
+import { RACE_DISTANCES_M } from '../raceDistances';
+import { calculateSpeedKmh, roundToTreadmillSpeed } from '../speed';
+
+const DEFAULT_EASY_SPEED_KMH = 8;
+const MAX_WALK_SPEED_KMH = 5.5;
+const RECOVERY_SHARE_OF_EASY_SPEED = 0.75;
+// Multiples of the reference 5K pace.
+const PACE_FACTORS = { easy: 1.2, tempo: 1.06, fast: 0.98 };
+
+const WALK_RUN_SPEED_NAMES = {
+  warmup: 'warmupWalkKmh',
+  run: 'easyKmh',
+  walk: 'walkKmh',
+  cooldown: 'cooldownWalkKmh',
+};
+
+/** Returns the key of calculateTrainingSpeeds' result that a step of `stepKind` uses. */
+export function getSpeedName(stepKind, workoutType) {
+  return workoutType === 'walkrun' ? WALK_RUN_SPEED_NAMES[stepKind] : `${stepKind}Kmh`;
+}
+
+/** Returns the 5K speed that all training speeds derive from. A slow run never lowers it. */
+export function calculateReferenceSpeed(recent5kSec, qualifyingRuns) {
+  const { fiveK } = RACE_DISTANCES_M;
+  const enteredSpeedKmh = recent5kSec
+    ? calculateSpeedKmh(fiveK, recent5kSec)
+    : DEFAULT_EASY_SPEED_KMH * PACE_FACTORS.easy;
+  const runSpeedsKmh = qualifyingRuns.map((run) =>
+    calculateSpeedKmh(fiveK, predictRaceTime(run, fiveK)),
+  );
+  return Math.max(enteredSpeedKmh, ...runSpeedsKmh);
+}
+
+/**
+ * A kept speed rises in proportion to the reference speed, but not past calculatedKmh: a runner who
+ * sped up before a 5K test confirmed the gain would otherwise receive that gain twice.
+ */
+function adjustKeptSpeed(keptSpeed, calculatedKmh, referenceSpeedKmh) {
+  const scaledKmh = (keptSpeed.speedKmh * referenceSpeedKmh) / keptSpeed.referenceSpeedKmh;
+  return Math.max(keptSpeed.speedKmh, Math.min(scaledKmh, calculatedKmh));
+}
+
+/**
+ * Returns the speed of each kind of step. racePaceKmh is null unless the goal's pace lies between
+ * easy and tempo.
+ *
+ * @param {object} inputs
+ * @param {{speedName: string, speedKmh: number, referenceSpeedKmh: number}[]} inputs.keptSpeeds The
+ *   speeds that the runner chose, each with the reference speed at the time of that choice.
+ */
+export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal }) {
+  function resolveSpeed(speedName, calculatedKmh) {
+    const keptSpeed = keptSpeeds.find((candidate) => candidate.speedName === speedName);
+    const speedKmh = keptSpeed
+      ? adjustKeptSpeed(keptSpeed, calculatedKmh, referenceSpeedKmh)
+      : calculatedKmh;
+    return roundToTreadmillSpeed(speedKmh, 'km');
+  }
+
+  const easyKmh = resolveSpeed('easyKmh', referenceSpeedKmh / PACE_FACTORS.easy);
+  const tempoKmh = resolveSpeed('tempoKmh', referenceSpeedKmh / PACE_FACTORS.tempo);
+  const recoveryKmh = easyKmh * RECOVERY_SHARE_OF_EASY_SPEED;
+  const walkKmh = resolveSpeed('walkKmh', Math.min(MAX_WALK_SPEED_KMH, recoveryKmh));
+  const goalKmh =
+    goal.kind === 'race' ? calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec) : null;
+  const hasRacePace = goalKmh !== null && goalKmh > easyKmh && goalKmh < tempoKmh;
+
+  return {
+    easyKmh,
+    tempoKmh,
+    walkKmh,
+    fastKmh: resolveSpeed('fastKmh', referenceSpeedKmh / PACE_FACTORS.fast),
+    bestEffortKmh: resolveSpeed('bestEffortKmh', referenceSpeedKmh),
+    racePaceKmh: hasRacePace ? resolveSpeed('racePaceKmh', goalKmh) : null,
+    recoverKmh: resolveSpeed('recoverKmh', recoveryKmh),
+    warmupKmh: resolveSpeed('warmupKmh', easyKmh),
+    cooldownKmh: resolveSpeed('cooldownKmh', easyKmh),
+    warmupWalkKmh: resolveSpeed('warmupWalkKmh', walkKmh),
+    cooldownWalkKmh: resolveSpeed('cooldownWalkKmh', walkKmh),
+  };
+}

@@ -1,0 +1,32 @@
+import { sumTargetDistanceM } from '@/domain/plan/planDistance';
+import { isWorkoutOpen } from '@/domain/plan/rearrangeWorkouts';
+import { getSpeedName } from '@/domain/plan/trainingSpeeds';
+import { rebuildWithinLimits } from '@/domain/plan/workoutLimits';
+import { upsertKeptSpeed } from '@/storage/planSpeedRepository';
+import { selectCurrentWeek, updateWeek } from '@/storage/planWeekRepository';
+import { updateWorkout } from '@/storage/planWorkoutRepository';
+
+import { loadTrainingSpeeds } from './loadTrainingSpeeds';
+
+async function applyTrainingSpeeds(transaction, week) {
+  const speeds = await loadTrainingSpeeds(transaction);
+  const ability = { speeds, continuousRunMin: week.continuousRunMin };
+  for (const workout of week.workouts.filter(isWorkoutOpen)) {
+    await updateWorkout(transaction, workout.id, rebuildWithinLimits(workout, ability));
+  }
+  const { workouts } = await selectCurrentWeek(transaction);
+  await updateWeek(transaction, week.id, { plannedDistanceM: sumTargetDistanceM(workouts) });
+}
+
+/** Makes stepSpeeds, chosen in a workout of workoutType, the speeds of open and future workouts. */
+export async function keepStepSpeeds(transaction, { stepSpeeds, workoutType }) {
+  const week = await selectCurrentWeek(transaction);
+  for (const { kind, speedKmh } of stepSpeeds) {
+    await upsertKeptSpeed(transaction, {
+      speedName: getSpeedName(kind, workoutType),
+      speedKmh,
+      referenceSpeedKmh: week.referenceSpeedKmh,
+    });
+  }
+  await applyTrainingSpeeds(transaction, week);
+}

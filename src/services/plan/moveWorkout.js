@@ -1,0 +1,22 @@
+import { isWorkoutOpen, listMoveTargets } from '@/domain/plan/rearrangeWorkouts';
+import { selectCurrentWeek } from '@/storage/planWeekRepository';
+import { updateWorkout } from '@/storage/planWorkoutRepository';
+
+import { updateWeekProgress } from './updateWeekProgress';
+
+/** Moves `workout` to `day` of `week`. An open workout on that day takes the vacated one. */
+export async function saveWorkoutDay(transaction, { week, workout, day }) {
+  const displacedWorkout = week.workouts.find((other) => other.day === day && isWorkoutOpen(other));
+  if (displacedWorkout) await updateWorkout(transaction, displacedWorkout.id, { day: workout.day });
+  await updateWorkout(transaction, workout.id, { day });
+}
+
+export async function moveWorkout(transaction, { workoutId, day, today }) {
+  const week = await selectCurrentWeek(transaction);
+  const workout = week.workouts.find(({ id }) => id === workoutId);
+  if (!workout || !listMoveTargets(week, workout, today)[day]?.isAvailable) {
+    throw new RangeError(`workoutId ${workoutId} cannot move to day ${day} on ${today}`);
+  }
+  await saveWorkoutDay(transaction, { week, workout, day });
+  await updateWeekProgress(transaction, week.weekStart);
+}
