@@ -51,7 +51,8 @@ export const touchSizes = { minimum: 48, main: 56, running: 64 };
 
 export const iconSizes = { small: 14, medium: 20, large: 28 };
 
-export const MAX_FONT_SCALE = 1.3;
+// Text follows the system text size up to maxScale. From fixedFromSize on it is large already.
+export const fontScaling = { maxScale: 1.3, fixedFromSize: 28 };
 
 /** Returns a six-digit hexColor with an opacity from 0 to 1 appended as its alpha channel. */
 export function applyOpacity(hexColor, opacity) {

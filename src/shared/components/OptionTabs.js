@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, touchSizes } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+const ICON_SIZE = 16;
+
+/** Selects one of `options`, each `{ value, label, icon? }`, shown side by side in one track. */
+export function OptionTabs({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(({ value: optionValue, label: optionLabel, icon: Icon }) => {
+        const isSelected = optionValue === value;
+        const color = isSelected ? colors.textPrimary : colors.textSecondary;
+        return (
+          <Touchable
+            key={optionValue}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={optionLabel}
+            onPress={() => onChange(optionValue)}
+            style={styles.target}
+          >
+            <View style={[styles.option, isSelected && styles.selectedOption]}>
+              {Icon && <Icon color={color} size={ICON_SIZE} />}
+              <AppText variant="noteStrong" color={color} align="center" style={styles.label}>
+                {optionLabel}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  target: {
+    flex: 1,
+    minHeight: touchSizes.minimum,
+    padding: TRACK_PADDING,
+    borderRadius: radii.row,
+  },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radii.control,
+  },
+  selectedOption: { backgroundColor: colors.selected },
+  label: { flexShrink: 1 },
+});

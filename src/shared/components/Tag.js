@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, colors, iconSizes, radii, space } from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+
+export function Tag({ label, icon: Icon, color = colors.textSecondary }) {
+  return (
+    <View style={[styles.tag, { backgroundColor: applyOpacity(color, 0.15) }]}>
+      {Icon && <Icon color={color} size={iconSizes.small} />}
+      <AppText variant="caption" color={color}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tiny,
+    paddingHorizontal: space.stack,
+    paddingVertical: space.tiny,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/shared/theme/tokens';
+
+import { AppText } from '../AppText';
+import { FieldError } from './FieldError';
+
+/** Puts a label above a form control, and its error or hint below. */
+export function FieldFrame({ label, hint, error, style, children }) {
+  return (
+    <View style={[styles.frame, style]}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      <FieldError error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.small, marginTop: space.small },
+});

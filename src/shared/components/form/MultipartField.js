@@ -1,0 +1,47 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/shared/theme/tokens';
+
+import { FieldFrame } from './FieldFrame';
+import { NumberInput } from './NumberInput';
+
+/**
+ * One value typed in several inputs, because a number pad has no colon: a time or a height.
+ * partNames are keys of forms.parts in the catalogue, such as ['minutes', 'seconds'], and the
+ * field's value is an object with the text typed for each.
+ */
+export function MultipartField({ control, name, validate, label, hint, partNames }) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name, rules: { validate } });
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={styles.row}>
+        {partNames.map((partName, partIndex) => (
+          <NumberInput
+            key={partName}
+            ref={partIndex === 0 ? ref : undefined}
+            isInteger
+            label={t(`forms.parts.${partName}`, { label })}
+            unit={t(`units.${partName}`)}
+            value={value[partName]}
+            hasError={Boolean(error)}
+            onChangeText={(text) => onChange({ ...value, [partName]: text })}
+            onBlur={onBlur}
+            style={styles.part}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.small },
+  part: { flex: 1 },
+});

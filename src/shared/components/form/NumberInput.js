@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, fontFamilies, fontScaling, radii, space, touchSizes } from '@/shared/theme/tokens';
+
+import { AppText } from '../AppText';
+
+/** A boxed number input with its unit. `label` is what a screen reader says. */
+export function NumberInput({ label, unit, isInteger, hasError, onBlur, style, ...inputProps }) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View
+      style={[
+        inputBoxStyles.box,
+        isFocused && inputBoxStyles.focused,
+        hasError && inputBoxStyles.invalid,
+        style,
+      ]}
+    >
+      <TextInput
+        aria-label={label}
+        accessibilityHint={unit}
+        inputMode={isInteger ? 'numeric' : 'decimal'}
+        // On iOS this adds a Done toolbar to the number pad, which has no return key.
+        returnKeyType="done"
+        keyboardAppearance="dark"
+        selectTextOnFocus
+        selectionColor={colors.brand}
+        placeholderTextColor={colors.textLabel}
+        maxFontSizeMultiplier={fontScaling.maxScale}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={styles.input}
+        {...inputProps}
+      />
+      {unit && (
+        <View aria-hidden style={styles.unit}>
+          <AppText variant="noteStrong" color={colors.textSecondary}>
+            {unit}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const inputBoxStyles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchSizes.main,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceVariant,
+  },
+  focused: { borderColor: colors.brand },
+  invalid: { borderColor: colors.destructive },
+});
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 14,
+    fontFamily: fontFamilies.monoBold,
+    fontSize: 20,
+    color: colors.textPrimary,
+  },
+  // Overlays the input, so that a tap on the unit focuses it too.
+  unit: { position: 'absolute', right: space.medium, pointerEvents: 'none' },
+});

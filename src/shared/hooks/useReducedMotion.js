@@ -1,0 +1,24 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const ReducedMotionContext = createContext(false);
+
+// The setting is read asynchronously, so one provider reads it before any animation mounts.
+export function ReducedMotionProvider({ children }) {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>;
+}
+
+export function useReducedMotion() {
+  return use(ReducedMotionContext);
+}
