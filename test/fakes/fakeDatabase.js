@@ -8,6 +8,7 @@ export function createFakeDatabase(sqlJs, fileBytes) {
   let isFailingWrites = false;
   let statementListener = null;
   let processId = 0;
+  let isInTransaction = false;
 
   async function openConnection() {
     const ownerProcessId = processId;
@@ -18,13 +19,23 @@ export function createFakeDatabase(sqlJs, fileBytes) {
       if (isFailingWrites && WRITE_STATEMENT_PATTERN.test(sql)) {
         throw new Error('database or disk is full');
       }
+      if (/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) isInTransaction = sql.startsWith('BEGIN');
     });
   }
 
   return {
     openConnection,
 
-    sqlDatabase,
+    /** Whether the connection has a transaction or an attached file, which exportFile would drop. */
+    isBusy: () =>
+      isInTransaction ||
+      selectRows(sqlDatabase, 'SELECT 1 FROM pragma_database_list WHERE seq > 1').length > 0,
+    exportFile() {
+      const bytes = sqlDatabase.export();
+      // sql.js reopens the connection to export it, which resets its pragmas.
+      sqlDatabase.exec('PRAGMA foreign_keys = ON');
+      return bytes;
+    },
     queryRows: (sql, parameters) => selectRows(sqlDatabase, sql, parameters),
     setWriteFailure(isFailing) {
       isFailingWrites = isFailing;
@@ -36,8 +47,8 @@ export function createFakeDatabase(sqlJs, fileBytes) {
     /** Disconnects the current process and rolls back its open transaction, if it has one. */
     dropConnections() {
       processId += 1;
-      // SAVEPOINT opens a transaction when none is open, so that ROLLBACK cannot fail.
-      sqlDatabase.exec('SAVEPOINT disconnect; ROLLBACK;');
+      if (isInTransaction) sqlDatabase.exec('ROLLBACK');
+      isInTransaction = false;
     },
   };
 }

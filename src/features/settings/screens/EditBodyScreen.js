@@ -1,0 +1,3 @@
+export function EditBodyScreen() {
+  return null;
+}

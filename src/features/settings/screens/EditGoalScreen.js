@@ -1,0 +1,3 @@
+export function EditGoalScreen() {
+  return null;
+}
