@@ -1,0 +1,13 @@
+export const clock = {
+  getTimeMs: () => Date.now(),
+
+  startTimeout(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+
+  startInterval(callback, intervalMs) {
+    const timerId = setInterval(callback, intervalMs);
+    return () => clearInterval(timerId);
+  },
+};

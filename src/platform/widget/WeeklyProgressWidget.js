@@ -1,0 +1,132 @@
+// The widget library calls these components as plain functions, so they cannot be memoised, use
+// hooks, or return null or a fragment.
+'use no memo';
+
+import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+
+import { APP_LINKS } from '@/domain/appLinks';
+import { i18n } from '@/shared/i18n/i18n';
+import { buildBrandMarkSvg } from '@/shared/theme/brandMark';
+import { applyOpacity, colors, fontFamilies, iconSizes, radii, space } from '@/shared/theme/tokens';
+
+const MIN_TALL_HEIGHT_DP = 150;
+const MARK_SVG = buildBrandMarkSvg({
+  size: iconSizes.medium,
+  barColor: colors.brand,
+  beltColor: colors.textPrimary,
+});
+// Android reads flex weights as integers.
+const TOTAL_BAR_WEIGHT = 1000;
+
+// The launcher fixes the widget's size, so scaled text would be clipped.
+function WidgetText({ text, style, maxLines = 1 }) {
+  return <TextWidget text={text} style={style} maxLines={maxLines} allowFontScaling={false} />;
+}
+
+function WidgetCard({ label, accessibilityLabel, isTall, children }) {
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: APP_LINKS.home }}
+      accessibilityLabel={accessibilityLabel}
+      style={{ ...styles.card, paddingVertical: isTall ? space.card : space.small }}
+    >
+      <FlexWidget style={styles.spacedRow}>
+        <WidgetText text={label.toUpperCase()} style={styles.label} />
+        <SvgWidget svg={MARK_SVG} style={styles.mark} />
+      </FlexWidget>
+      <FlexWidget style={{ width: 'match_parent', flexGap: isTall ? space.stack : space.tiny }}>
+        {children}
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+function WidgetProgressBar({ progress }) {
+  const filledWeight = Math.round(progress * TOTAL_BAR_WEIGHT);
+  const color = progress === 1 ? colors.positive : colors.brand;
+  return (
+    <FlexWidget style={{ ...styles.track, backgroundColor: applyOpacity(color, 0.2) }}>
+      <FlexWidget style={{ ...styles.trackPart, flex: filledWeight, backgroundColor: color }} />
+      <FlexWidget style={{ ...styles.trackPart, flex: TOTAL_BAR_WEIGHT - filledWeight }} />
+    </FlexWidget>
+  );
+}
+
+function WeekTotals({ widgetData, isTall }) {
+  const { distance, plannedDistance, calories, runCount, progress } = widgetData;
+  const plannedText = i18n.t('device.widget.ofPlanned', { planned: plannedDistance.text });
+  const runCountText = i18n.t('device.widget.runCount', { count: runCount });
+  const summary = i18n.t('device.widget.summary', {
+    distance: distance.value,
+    planned: plannedDistance.text,
+    runs: runCountText,
+    calories: calories.text,
+  });
+  return (
+    <WidgetCard
+      label={i18n.t('device.widget.thisWeek')}
+      accessibilityLabel={summary}
+      isTall={isTall}
+    >
+      <FlexWidget style={styles.distanceRow}>
+        <WidgetText text={distance.value} style={{ ...styles.title, fontSize: isTall ? 44 : 28 }} />
+        <WidgetText text={plannedText} style={{ ...styles.note, marginBottom: isTall ? 7 : 3 }} />
+      </FlexWidget>
+      <WidgetProgressBar progress={progress} />
+      <FlexWidget style={styles.spacedRow}>
+        <WidgetText text={runCountText} style={styles.metric} />
+        <WidgetText text={calories.text} style={styles.metric} />
+      </FlexWidget>
+    </WidgetCard>
+  );
+}
+
+function OnboardingPrompt({ isTall }) {
+  const body = i18n.t('device.widget.onboardingBody');
+  return (
+    <WidgetCard label={i18n.t('device.appName')} accessibilityLabel={body} isTall={isTall}>
+      <WidgetText text={i18n.t('device.widget.onboardingTitle')} style={styles.title} />
+      <WidgetText text={body} style={styles.note} maxLines={2} />
+    </WidgetCard>
+  );
+}
+
+/** `widgetData` is null before onboarding. */
+export function WeeklyProgressWidget({ widgetData, heightDp }) {
+  const isTall = heightDp >= MIN_TALL_HEIGHT_DP;
+  if (widgetData === null) return <OnboardingPrompt isTall={isTall} />;
+  return <WeekTotals widgetData={widgetData} isTall={isTall} />;
+}
+
+const styles = {
+  card: {
+    width: 'match_parent',
+    height: 'match_parent',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  spacedRow: {
+    width: 'match_parent',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  distanceRow: { flexDirection: 'row', alignItems: 'flex-end', flexGap: space.small },
+  mark: { width: iconSizes.medium, height: iconSizes.medium },
+  track: { width: 'match_parent', flexDirection: 'row', borderRadius: radii.bar },
+  trackPart: { width: 0, height: space.small, borderRadius: radii.bar },
+  label: {
+    fontFamily: fontFamilies.semiBold,
+    fontSize: 11,
+    letterSpacing: 1.3,
+    color: colors.textLabel,
+  },
+  title: { fontFamily: fontFamilies.extraBold, fontSize: 22, color: colors.textPrimary },
+  note: { fontFamily: fontFamilies.semiBold, fontSize: 14, color: colors.textSecondary },
+  metric: { fontFamily: fontFamilies.monoRegular, fontSize: 14, color: colors.textSecondary },
+};
