@@ -1,9 +1,12 @@
+/** Has no foreground service, as on iOS. */
 export function createFakeNotifications() {
   const shownRunStates = [];
   let visibleRunState = null;
   let isPermissionGranted = true;
 
   return {
+    hasForegroundService: false,
+    updateIntervalSec: 5,
     requestPermission: async () => isPermissionGranted,
     async show(runState) {
       if (!isPermissionGranted) return;
