@@ -22,3 +22,8 @@ export async function hasUnfinishedRun(connection, { fromDate, toDate }) {
 export function updateRunWorkout(connection, runId, plannedWorkoutId) {
   return updateRow(connection, 'Run', runId, { plannedWorkoutId });
 }
+
+export async function hasRunAfter(connection, localDate) {
+  const row = await connection.getFirstAsync('SELECT id FROM Run WHERE localDate > ?', [localDate]);
+  return row !== null;
+}

@@ -61,3 +61,7 @@ export function insertWeek(connection, week) {
 export function updateWeek(connection, weekId, changes) {
   return updateRow(connection, 'PlanWeek', weekId, toWeekRow(changes));
 }
+
+export async function deleteWeeksAfter(connection, weekStart) {
+  await connection.runAsync('DELETE FROM PlanWeek WHERE weekStart > ?', [weekStart]);
+}

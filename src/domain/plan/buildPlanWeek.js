@@ -13,9 +13,9 @@ import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '../calen
 import { clamp } from '../math';
 import { calculateNextContinuousRunMin, getInitialContinuousRunMin } from './continuousRunning';
 import { MIN_WORKOUT_DISTANCE_M, sumTargetDistanceM } from './planDistance';
-import { excludeRaceRestDays, getRaceDay, getRacePhase } from './racePhase';
+import { getRaceDay, getRacePhase } from './racePhase';
 import { scheduleOpeningWorkout } from './rearrangeWorkouts';
-import { DEFAULT_RUN_DAYS } from './runDays';
+import { findFallbackDay, listAllowedDays } from './runDays';
 import { scheduleWorkouts } from './scheduleWorkouts';
 import { calculateTrainingSpeeds } from './trainingSpeeds';
 import {
@@ -29,11 +29,11 @@ const WORKOUT_COUNT_LIMITS = { min: 3, max: 5 };
 
 /** Returns the days, distanceM and preferredCount of a WeekOutline. */
 function chooseSchedule({ goal, baseline, runDays }, phase, volume) {
-  const allowedDays = runDays ?? DEFAULT_RUN_DAYS;
-  const days = excludeRaceRestDays(allowedDays, { phase, goal });
+  const raceDay = getRaceDay({ phase, goal });
+  const days = listAllowedDays({ runDays, phase, raceDay });
   if (days.length === 0) {
-    const lastDay = allowedDays.findLast((day) => day !== getRaceDay({ phase, goal }));
-    return { days: [lastDay], distanceM: MIN_WORKOUT_DISTANCE_M, preferredCount: 1 };
+    const fallbackDay = findFallbackDay({ runDays, raceDay });
+    return { days: [fallbackDay], distanceM: MIN_WORKOUT_DISTANCE_M, preferredCount: 1 };
   }
   const { min, max } = WORKOUT_COUNT_LIMITS;
   return {
@@ -43,11 +43,12 @@ function chooseSchedule({ goal, baseline, runDays }, phase, volume) {
   };
 }
 
-function buildFullWeek(inputs, { weekStart, weekNumber, phase, volume, continuousRunMin }) {
+function buildFullWeek(inputs, { weekStart, weekNumber, racePhase, volume, continuousRunMin }) {
   const { goal, runDays, referenceSpeedKmh } = inputs;
-  const ability = { speeds: calculateTrainingSpeeds(inputs), continuousRunMin };
+  const { phase } = racePhase;
+  const ability = { speeds: calculateTrainingSpeeds({ ...inputs, phase }), continuousRunMin };
   const schedule = chooseSchedule(inputs, phase, volume);
-  const workouts = scheduleWorkouts({ ...schedule, weekNumber, phase, goal, ability });
+  const workouts = scheduleWorkouts({ ...schedule, ...racePhase, weekNumber, goal, ability });
   return {
     goal,
     weekStart,
@@ -73,19 +74,21 @@ export function buildStartingWeek(inputs, { startDate, weekNumber }) {
   const weekStart = getWeekStart(startDate);
   const startDay = getDayIndex(startDate);
   const { easyKmh } = calculateTrainingSpeeds(inputs);
-  const { phase, volumeShare } = getRacePhase({ goal: inputs.goal, weekStart });
+  const racePhase = getRacePhase({ goal: inputs.goal, weekStart });
+  const { phase, volumeShare } = racePhase;
   const distanceM = calculateFirstWeekDistanceM(inputs.baseline, easyKmh);
   const week = buildFullWeek(inputs, {
     weekStart,
     weekNumber,
-    phase,
+    racePhase,
     volume: createVolume(phase === 'build' ? 'start' : phase, distanceM, volumeShare),
     continuousRunMin: getInitialContinuousRunMin(inputs.baseline),
   });
   // A restart in race week must not move a run into the rest days around the race.
   if (phase === 'race') return { ...week, startDay: 0 };
 
-  const workouts = scheduleOpeningWorkout(week.workouts, startDay);
+  const openingDay = inputs.runDays?.find((day) => day >= startDay) ?? startDay;
+  const workouts = scheduleOpeningWorkout(week.workouts, openingDay);
   return { ...week, startDay, workouts: workouts.filter(({ day }) => day >= startDay) };
 }
 
@@ -105,21 +108,21 @@ function chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance }) {
  */
 export function buildNextWeek(inputs, previousWeek, { keepsDistance = false } = {}) {
   const weekStart = addLocalDays(previousWeek.weekStart, DAYS_PER_WEEK);
-  const { phase, volumeShare } = getRacePhase({
+  const racePhase = getRacePhase({
     goal: inputs.goal,
     weekStart,
     previousPhase: previousWeek.phase,
   });
-  const volume = chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance });
+  const volume = chooseNextVolume(previousWeek, { ...racePhase, keepsDistance });
   const week = buildFullWeek(inputs, {
     weekStart,
     weekNumber: previousWeek.weekNumber + 1,
-    phase,
+    racePhase,
     volume,
     continuousRunMin: calculateNextContinuousRunMin(previousWeek, inputs.baseline),
   });
 
   if (week.fullDistanceM > volume.distanceM) return { ...week, volumeReason: 'floor' };
-  const isAtCeiling = phase === 'build' && week.fullDistanceM < volume.distanceM;
+  const isAtCeiling = week.phase === 'build' && week.fullDistanceM < volume.distanceM;
   return isAtCeiling ? { ...week, volumeReason: 'ceiling' } : week;
 }

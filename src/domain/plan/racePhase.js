@@ -6,30 +6,21 @@ const TAPER_SHARES = {
   [RACE_DISTANCES_M.half]: [0.4, 0.7],
   [RACE_DISTANCES_M.full]: [0.3, 0.55, 0.75],
 };
-const RECOVERY_SHARE = 0.5;
-const REST_DAYS_BEFORE_RACE = 1;
-// Leaves two rest days after a Sunday race.
-const FIRST_RECOVERY_RUN_DAY = 2;
+const BUILD_PHASE = { phase: 'build', volumeShare: 1 };
+const RECOVERY_PHASE = { phase: 'recovery', volumeShare: 0.5 };
 
 /**
- * Returns the week's phase and, outside the 'build' phase, its share of the volume before the
- * taper. Recovery depends on previousPhase alone, so a new goal set on race day does not skip it.
+ * Returns the week's phase and its share of the volume before the taper. Recovery depends on
+ * previousPhase alone, so a new goal set on race day does not skip it.
  */
 export function getRacePhase({ goal, weekStart, previousPhase }) {
-  if (previousPhase === 'race') return { phase: 'recovery', volumeShare: RECOVERY_SHARE };
-  if (goal.kind !== 'race' || !goal.targetDate) return { phase: 'build' };
+  if (previousPhase === 'race') return RECOVERY_PHASE;
+  if (goal.kind !== 'race' || !goal.targetDate) return BUILD_PHASE;
 
   const weeksToRace = countDaysBetween(weekStart, getWeekStart(goal.targetDate)) / DAYS_PER_WEEK;
   const volumeShare = TAPER_SHARES[goal.raceDistanceM][weeksToRace];
-  if (volumeShare === undefined) return { phase: 'build' };
+  if (volumeShare === undefined) return BUILD_PHASE;
   return { phase: weeksToRace === 0 ? 'race' : 'taper', volumeShare };
-}
-
-/** Returns those of `days` that leave enough rest around the race. The result can be empty. */
-export function excludeRaceRestDays(days, { phase, goal }) {
-  if (phase === 'recovery') return days.filter((day) => day >= FIRST_RECOVERY_RUN_DAY);
-  if (phase !== 'race') return days;
-  return days.filter((day) => day < getDayIndex(goal.targetDate) - REST_DAYS_BEFORE_RACE);
 }
 
 /** Returns the index of race day, or null outside race week. */

@@ -9,19 +9,19 @@ export function isWorkoutOpen(workout) {
 }
 
 /** Returns `workouts` with movedWorkout on `day`. A workout on that day takes the vacated one. */
-export function swapWorkoutDay(workouts, movedWorkout, day) {
+function swapWorkoutDay(workouts, movedWorkout, day) {
   return workouts.map((workout) => {
     if (workout === movedWorkout) return { ...workout, day };
     return workout.day === day ? { ...workout, day: movedWorkout.day } : workout;
   });
 }
 
-/** Moves an easy run or walk-run to startDay, so that a plan never opens with a hard workout. */
-export function scheduleOpeningWorkout(workouts, startDay) {
+/** Moves an easy run or walk-run to openingDay, so that a plan never opens with a hard workout. */
+export function scheduleOpeningWorkout(workouts, openingDay) {
   const candidates = workouts.filter((workout) => OPENING_TYPES.includes(workout.type));
-  const openingWorkout = candidates.findLast(({ day }) => day <= startDay) ?? candidates[0];
+  const openingWorkout = candidates.findLast(({ day }) => day <= openingDay) ?? candidates[0];
   // Two chosen run days can hold just a quality session and the long run.
-  return swapWorkoutDay(workouts, openingWorkout ?? workouts[0], startDay);
+  return swapWorkoutDay(workouts, openingWorkout ?? workouts[0], openingDay);
 }
 
 /**

@@ -2,7 +2,25 @@
 
 import { DAYS_PER_WEEK } from '../calendar';
 
-export const DEFAULT_RUN_DAYS = [0, 1, 3, 4, 6];
+const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
+// Leaves a rest day before the quality session on Thursday and before the long run on Sunday.
+const DEFAULT_RUN_DAYS = [0, 1, 3, 4, 6];
+const REST_DAYS_BEFORE_RACE = 1;
+// Leaves two rest days after a Sunday race.
+const FIRST_RECOVERY_RUN_DAY = 2;
+
+/** Returns the days that may hold a workout. The rest around a race can leave none. */
+export function listAllowedDays({ runDays, phase, raceDay }) {
+  const days = runDays ?? ALL_DAYS;
+  if (phase === 'race') return days.filter((day) => day < raceDay - REST_DAYS_BEFORE_RACE);
+  if (phase === 'recovery') return days.filter((day) => day >= FIRST_RECOVERY_RUN_DAY);
+  return runDays ?? DEFAULT_RUN_DAYS;
+}
+
+/** Returns the day for the single minimal workout of a week without an allowed day. */
+export function findFallbackDay({ runDays, raceDay }) {
+  return (runDays ?? ALL_DAYS).findLast((day) => day !== raceDay);
+}
 
 /** Weeks repeat, so Sunday and Monday are one day apart. */
 function countDaysApart(firstDay, secondDay) {

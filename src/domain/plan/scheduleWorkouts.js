@@ -7,23 +7,41 @@
  * @property {number} preferredCount The number of workouts, unless the limits need another.
  * @property {number} weekNumber
  * @property {'build'|'taper'|'race'|'recovery'} phase
+ * @property {number} volumeShare The share of the volume before the taper; 1 in the 'build' phase.
  * @property {object} goal
  * @property {import('./buildWorkout').Ability} ability
  */
 
 import { sumBy } from '../math';
+import { calculateDurationSec } from '../speed';
+import { SECONDS_PER_MINUTE } from '../units';
 import { buildWorkout } from './buildWorkout';
+import { isBeginner } from './continuousRunning';
 import { DISTANCE_INCREMENT_M } from './planDistance';
 import { createSlots } from './workoutSlots';
 
+// The multiple of continuousRunMin that the mean workout may last while a day is free. Without it,
+// runs would jump in length in the week in which the 45-minute limit of walk-runs ends.
+const MAX_MEAN_DURATION_FACTOR = 4;
+
 const sumMinDistanceM = (slots) => sumBy(slots, (slot) => slot.minDistanceM);
 const sumMaxDistanceM = (slots) => sumBy(slots, (slot) => slot.maxDistanceM);
+
+function needsAnotherDay(slots, { distanceM, ability }) {
+  if (sumMaxDistanceM(slots) < distanceM) return true;
+  const { speeds, continuousRunMin } = ability;
+  const meanDurationMin =
+    calculateDurationSec(distanceM / slots.length, speeds.easyKmh) / SECONDS_PER_MINUTE;
+  return (
+    !isBeginner(continuousRunMin) && meanDurationMin > continuousRunMin * MAX_MEAN_DURATION_FACTOR
+  );
+}
 
 /** Adds days while the workouts would be too long, and removes days while they would be too short. */
 function chooseSlots(outline) {
   const { distanceM, days, preferredCount } = outline;
   let slots = createSlots(outline, Math.min(preferredCount, days.length));
-  while (slots.length < days.length && sumMaxDistanceM(slots) < distanceM) {
+  while (slots.length < days.length && needsAnotherDay(slots, outline)) {
     slots = createSlots(outline, slots.length + 1);
   }
   while (sumMinDistanceM(slots) > distanceM) {

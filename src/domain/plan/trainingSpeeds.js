@@ -6,7 +6,9 @@ const DEFAULT_EASY_SPEED_KMH = 8;
 const MAX_WALK_SPEED_KMH = 5.5;
 const RECOVERY_SHARE_OF_EASY_SPEED = 0.75;
 // Multiples of the reference 5K pace.
-const PACE_FACTORS = { easy: 1.2, tempo: 1.06, fast: 0.98 };
+const PACE_FACTORS = { easy: 1.2, tempo: 1.06, bestEffort: 1, fast: 0.98 };
+// A harder step stays at least this multiple of an easier one's speed, even if that was raised.
+const MIN_SPEED_RATIO = 1.04;
 
 const WALK_RUN_SPEED_NAMES = {
   warmup: 'warmupWalkKmh',
@@ -43,13 +45,13 @@ function adjustKeptSpeed(keptSpeed, calculatedKmh, referenceSpeedKmh) {
 
 /**
  * Returns the speed of each kind of step. racePaceKmh is null unless the goal's pace lies between
- * easy and tempo.
+ * easy and tempo, and always in the recovery week after a race.
  *
  * @param {object} inputs
  * @param {{speedName: string, speedKmh: number, referenceSpeedKmh: number}[]} inputs.keptSpeeds The
  *   speeds that the runner chose, each with the reference speed at the time of that choice.
  */
-export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal }) {
+export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal, phase }) {
   function resolveSpeed(speedName, calculatedKmh) {
     const keptSpeed = keptSpeeds.find((candidate) => candidate.speedName === speedName);
     const speedKmh = keptSpeed
@@ -58,20 +60,30 @@ export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal })
     return roundToTreadmillSpeed(speedKmh, 'km');
   }
 
+  function resolveHarderSpeed(stepKind, easierKmh) {
+    const calculatedKmh = referenceSpeedKmh / PACE_FACTORS[stepKind];
+    return resolveSpeed(
+      getSpeedName(stepKind),
+      Math.max(calculatedKmh, easierKmh * MIN_SPEED_RATIO),
+    );
+  }
+
   const easyKmh = resolveSpeed('easyKmh', referenceSpeedKmh / PACE_FACTORS.easy);
-  const tempoKmh = resolveSpeed('tempoKmh', referenceSpeedKmh / PACE_FACTORS.tempo);
+  const tempoKmh = resolveHarderSpeed('tempo', easyKmh);
   const recoveryKmh = easyKmh * RECOVERY_SHARE_OF_EASY_SPEED;
   const walkKmh = resolveSpeed('walkKmh', Math.min(MAX_WALK_SPEED_KMH, recoveryKmh));
   const goalKmh =
-    goal.kind === 'race' ? calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec) : null;
+    goal.kind === 'race' && phase !== 'recovery'
+      ? calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec)
+      : null;
   const hasRacePace = goalKmh !== null && goalKmh > easyKmh && goalKmh < tempoKmh;
 
   return {
     easyKmh,
     tempoKmh,
     walkKmh,
-    fastKmh: resolveSpeed('fastKmh', referenceSpeedKmh / PACE_FACTORS.fast),
-    bestEffortKmh: resolveSpeed('bestEffortKmh', referenceSpeedKmh),
+    fastKmh: resolveHarderSpeed('fast', tempoKmh),
+    bestEffortKmh: resolveHarderSpeed('bestEffort', tempoKmh),
     racePaceKmh: hasRacePace ? resolveSpeed('racePaceKmh', goalKmh) : null,
     recoverKmh: resolveSpeed('recoverKmh', recoveryKmh),
     warmupKmh: resolveSpeed('warmupKmh', easyKmh),

@@ -4,14 +4,14 @@ import { buildWorkout } from './buildWorkout';
 import { DISTANCE_INCREMENT_M, floorPlanDistance, MIN_WORKOUT_DISTANCE_M } from './planDistance';
 import { sumStepDurationSec } from './steps/createSteps';
 
-// A quality session's minimum leaves room for its warm-up and cool-down.
+// A quality session's distance limits keep its warm-up and cool-down at a useful length.
 export const WORKOUT_LIMITS = {
   easy: { minDistanceM: MIN_WORKOUT_DISTANCE_M, maxDurationMin: 90 },
   long: { minDistanceM: MIN_WORKOUT_DISTANCE_M, maxDurationMin: 180 },
   walkrun: { minDistanceM: MIN_WORKOUT_DISTANCE_M, maxDurationMin: 45 },
   tempo: { minDistanceM: 3000, maxDurationMin: 75 },
   interval: { minDistanceM: 3000, maxDurationMin: 75 },
-  test5k: { minDistanceM: 6400, maxDurationMin: 75 },
+  test5k: { minDistanceM: 6400, maxDistanceM: 10000, maxDurationMin: 75 },
 };
 
 export function isWithinDuration(workout, maxDurationMin) {
@@ -25,18 +25,20 @@ export function isWithinDuration(workout, maxDurationMin) {
  * search therefore goes upwards from the distance that the slowest step's speed would cover.
  */
 export function findMaxDistanceM(type, maxDurationMin, ability) {
+  const { minDistanceM, maxDistanceM = Infinity } = WORKOUT_LIMITS[type];
   const calculateReachM = (speedKmh) =>
     Math.max(
-      WORKOUT_LIMITS[type].minDistanceM,
+      minDistanceM,
       floorPlanDistance(calculateDistanceM(speedKmh, maxDurationMin * SECONDS_PER_MINUTE)),
     );
   const isAllowed = (distanceM) =>
+    distanceM <= maxDistanceM &&
     isWithinDuration(buildWorkout(type, distanceM, ability), maxDurationMin);
 
   const { steps } = buildWorkout(type, calculateReachM(ability.speeds.easyKmh), ability);
-  let maxDistanceM = calculateReachM(Math.min(...steps.map((step) => step.speedKmh)));
-  while (isAllowed(maxDistanceM + DISTANCE_INCREMENT_M)) maxDistanceM += DISTANCE_INCREMENT_M;
-  return maxDistanceM;
+  let distanceM = calculateReachM(Math.min(...steps.map((step) => step.speedKmh)));
+  while (isAllowed(distanceM + DISTANCE_INCREMENT_M)) distanceM += DISTANCE_INCREMENT_M;
+  return Math.min(distanceM, maxDistanceM);
 }
 
 /** Returns `workout` for a changed ability, shortened if slower speeds would make it too long. */

@@ -18,6 +18,7 @@ import { chooseWorkoutTypes } from './workoutMix';
 
 const RELATIVE_SIZES = { easy: 1, walkrun: 1, tempo: 1.2, interval: 1.2, test5k: 1.5, long: 2 };
 const LONGER_EASY_RUN_RELATIVE_SIZE = 1.4;
+const PRE_RACE_RUN_RELATIVE_SIZE = 0.6;
 const MAX_LONG_RUN_M = { [RACE_DISTANCES_M.half]: 22000, [RACE_DISTANCES_M.full]: 32000 };
 const MAX_LONG_RUN_SHARE = 0.45;
 const MIN_WORKOUT_COUNT_FOR_SHARE = 3;
@@ -55,6 +56,12 @@ function limitLongRunShare([longSlot, ...otherSlots], weekDistanceM) {
   return [limitSlot(longSlot, reachableWeekM * MAX_LONG_RUN_SHARE), ...otherSlots];
 }
 
+function limitLongRun([firstSlot, ...otherSlots], { goal, volumeShare, distanceM }) {
+  const fullLimitM = Math.min(firstSlot.maxDistanceM, MAX_LONG_RUN_M[goal.raceDistanceM]);
+  const slots = ensureLongest(limitSlot(firstSlot, fullLimitM * volumeShare), otherSlots);
+  return slots.length >= MIN_WORKOUT_COUNT_FOR_SHARE ? limitLongRunShare(slots, distanceM) : slots;
+}
+
 /** @returns {Slot[]} */
 export function createSlots(outline, workoutCount) {
   const days = sortDaysByPriority(outline.days);
@@ -63,15 +70,12 @@ export function createSlots(outline, workoutCount) {
   );
   const [firstSlot, ...otherSlots] = slots;
 
-  if (firstSlot.type === 'long') {
-    const longSlot = limitSlot(firstSlot, MAX_LONG_RUN_M[outline.goal.raceDistanceM]);
-    const raceSlots = ensureLongest(longSlot, otherSlots);
-    return workoutCount >= MIN_WORKOUT_COUNT_FOR_SHARE
-      ? limitLongRunShare(raceSlots, outline.distanceM)
-      : raceSlots;
+  if (workoutCount === 1 || firstSlot.type === 'walkrun') return slots;
+  if (outline.phase === 'race') {
+    return [{ ...firstSlot, relativeSize: PRE_RACE_RUN_RELATIVE_SIZE }, ...otherSlots];
   }
-  if (outline.goal.kind === 'weight' && firstSlot.type === 'easy' && workoutCount > 1) {
+  if (outline.goal.kind === 'weight') {
     return ensureLongest({ ...firstSlot, relativeSize: LONGER_EASY_RUN_RELATIVE_SIZE }, otherSlots);
   }
-  return slots;
+  return limitLongRun(slots, outline);
 }

@@ -8,6 +8,7 @@ export async function loadTrainingSpeeds(connection) {
   if (!week) return null;
   return calculateTrainingSpeeds({
     goal: week.goal,
+    phase: week.phase,
     referenceSpeedKmh: week.referenceSpeedKmh,
     keptSpeeds: await selectKeptSpeeds(connection),
   });

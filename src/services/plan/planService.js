@@ -6,13 +6,17 @@ import { keepStepSpeeds } from './keepStepSpeeds';
 import { loadTrainingSpeeds } from './loadTrainingSpeeds';
 import { moveWorkout } from './moveWorkout';
 import { keepLastWeekDistance, restartVolume } from './rebuildWeek';
+import { findWeekToReopen, reopenWeek } from './reopenWeek';
 
 export function createPlanService({ database, commitChange, getToday }) {
   /** Every announced change updates the widget, which calls this, so it announces only if needed. */
   async function closeElapsedWeeks() {
     const today = getToday();
-    const dueWeek = await database.read((connection) => findDueWeek(connection, today));
-    if (dueWeek) await commitChange((transaction) => closeDueWeeks(transaction, today));
+    if (await database.read((connection) => findDueWeek(connection, today))) {
+      await commitChange((transaction) => closeDueWeeks(transaction, today));
+    } else if (await database.read((connection) => findWeekToReopen(connection, today))) {
+      await commitChange((transaction) => reopenWeek(transaction, today));
+    }
   }
 
   return {

@@ -1,6 +1,6 @@
 import { calculateDistanceM, calculateDurationSec } from '../../speed';
 import { SECONDS_PER_MINUTE } from '../../units';
-import { roundPlanDistance } from '../planDistance';
+import { DISTANCE_INCREMENT_M, roundPlanDistance } from '../planDistance';
 import { createStep, repeatSteps, sumStepDistanceM } from './createSteps';
 
 const WALK_BREAK_SEC = 60;
@@ -24,7 +24,8 @@ function buildSteadySteps({ kind, speedKmh, distanceM }, ability) {
   const excessM = Math.max(0, distanceM - calculateDistanceM(speedKmh, getMaxUnbrokenSec(ability)));
   const cycleSteps = repeatSteps(cycle, Math.ceil(Math.round(excessM) / sumStepDistanceM(cycle)));
   const remainingM = roundPlanDistance(distanceM - sumStepDistanceM(cycleSteps));
-  return [...cycleSteps, createStep(kind, speedKmh, { distanceM: remainingM })];
+  const finalM = Math.max(DISTANCE_INCREMENT_M, remainingM);
+  return [...cycleSteps, createStep(kind, speedKmh, { distanceM: finalM })];
 }
 
 export function buildEasySteps(distanceM, ability) {

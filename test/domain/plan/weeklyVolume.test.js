@@ -1,0 +1,88 @@
+import { buildNextWeek } from '@/domain/plan/buildPlanWeek';
+import { getKeepableDistanceM } from '@/domain/plan/weeklyVolume';
+import { buildClosedWeek, buildFirstWeek, buildPlanInputs } from '@test/helpers/planBuilders';
+
+function buildWeekAfter(previousWeek, options) {
+  return buildNextWeek(buildPlanInputs(), buildClosedWeek(previousWeek), options);
+}
+
+describe('the first week', () => {
+  it.each([
+    [{ longestRunMin: 50, runsPerWeek: 3 }, 20000],
+    [{ longestRunMin: 60, runsPerWeek: 4, recent5kSec: 1500 }, 40000],
+    [{ longestRunMin: 30, runsPerWeek: 3 }, 15000],
+    [{ longestRunMin: 0, runsPerWeek: 0 }, 15000],
+    [{ longestRunMin: 120, runsPerWeek: 7 }, 60000],
+  ])('for %j has %d m', (fitness, expectedM) => {
+    expect(buildFirstWeek({ fitness }).fullDistanceM).toBe(expectedM);
+  });
+});
+
+describe('the weekly rule', () => {
+  it.each([
+    [20000, 10000, 11000, 'increase'],
+    [20000, 20000, 22000, 'increase'],
+    [20000, 25000, 22000, 'limitedIncrease'],
+    [20000, 30000, 24000, 'overshoot'],
+    [20000, 0, 16000, 'noRuns'],
+    [20000, 500, 2000, 'floor'],
+    [2000, 0, 2000, 'floor'],
+    [80000, 80000, 70200, 'ceiling'],
+  ])(
+    'follows %d m planned and %d m run with %d m (%s)',
+    (plannedDistanceM, actualDistanceM, fullDistanceM, volumeReason) => {
+      const week = buildWeekAfter({ plannedDistanceM, actualDistanceM });
+
+      expect(week).toMatchObject({ fullDistanceM, volumeReason });
+    },
+  );
+
+  it.each([
+    [0, 20000, 'firstFullWeek'],
+    [7000, 20000, 'firstFullWeek'],
+    [6999, 7700, 'increase'],
+    [30000, 24000, 'overshoot'],
+  ])(
+    'follows %d m run in a short first week of 10 of 20 km with %d m (%s)',
+    (actualDistanceM, fullDistanceM, volumeReason) => {
+      const shortWeek = { startDay: 4, plannedDistanceM: 10000, fullDistanceM: 20000 };
+
+      const week = buildWeekAfter({ ...shortWeek, actualDistanceM });
+
+      expect(week).toMatchObject({ fullDistanceM, volumeReason });
+    },
+  );
+
+  it.each([
+    [5000, 20000, 'kept'],
+    [20000, 22000, 'increase'],
+  ])(
+    'with keepsDistance follows %d m of 20 km with %d m (%s)',
+    (actualDistanceM, fullDistanceM, volumeReason) => {
+      const week = buildWeekAfter({ actualDistanceM }, { keepsDistance: true });
+
+      expect(week).toMatchObject({ fullDistanceM, volumeReason });
+    },
+  );
+});
+
+describe('getKeepableDistanceM', () => {
+  const shrunkWeek = {
+    state: 'current',
+    phase: 'build',
+    volumeReason: 'increase',
+    fullDistanceM: 11000,
+    previousFullDistanceM: 20000,
+  };
+
+  it.each([
+    ['that the weekly rule shrank', {}, 20000],
+    ['after a week without a run', { volumeReason: 'noRuns' }, 20000],
+    ['that grew', { fullDistanceM: 22000 }, null],
+    ['that the ceiling shrank', { volumeReason: 'ceiling' }, null],
+    ['in a taper', { phase: 'taper', volumeReason: 'floor' }, null],
+    ['that is closed', { state: 'closed' }, null],
+  ])('handles a week %s', (_, overrides, expectedM) => {
+    expect(getKeepableDistanceM({ ...shrunkWeek, ...overrides })).toBe(expectedM);
+  });
+});
