@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, fontFamilies, fontScaling, radii, space, touchSizes } from '@/shared/theme/tokens';
+import { colors, fontFamilies, radii, space, touchSizes } from '@/shared/theme/tokens';
 
 import { AppText } from '../AppText';
+import { NumberTextInput } from './NumberTextInput';
 
 /** A boxed number input with its unit. `label` is what a screen reader says. */
-export function NumberInput({ label, unit, isInteger, hasError, onBlur, style, ...inputProps }) {
+export function NumberInput({ label, unit, hasError, onBlur, style, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -23,17 +24,9 @@ export function NumberInput({ label, unit, isInteger, hasError, onBlur, style, .
         style,
       ]}
     >
-      <TextInput
+      <NumberTextInput
         aria-label={label}
         accessibilityHint={unit}
-        inputMode={isInteger ? 'numeric' : 'decimal'}
-        // On iOS this adds a Done toolbar to the number pad, which has no return key.
-        returnKeyType="done"
-        keyboardAppearance="dark"
-        selectTextOnFocus
-        selectionColor={colors.brand}
-        placeholderTextColor={colors.textLabel}
-        maxFontSizeMultiplier={fontScaling.maxScale}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={styles.input}
