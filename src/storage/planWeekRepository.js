@@ -7,6 +7,7 @@ import { insertRow, updateRow } from './rowStatements';
 const SELECT_WEEKS_SQL = `
   SELECT *,
     1 + (julianday(weekStart) - julianday((SELECT MIN(weekStart) FROM PlanWeek))) / 7 AS weekNumber,
+    (SELECT MAX(weekStart) FROM PlanWeek) AS currentWeekStart,
     (
       SELECT fullDistanceM FROM PlanWeek AS PreviousWeek
       WHERE PreviousWeek.weekStart = date(PlanWeek.weekStart, '-7 days')

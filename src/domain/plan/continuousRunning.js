@@ -1,6 +1,7 @@
 // continuousRunMin is how long the runner can run without walking.
 
 import { clamp } from '../math';
+import { countDoneWorkouts } from './workoutState';
 
 const MIN_CONTINUOUS_RUN_MIN = 1;
 // At this length, even the longest workout needs no walk break.
@@ -18,8 +19,8 @@ export function getInitialContinuousRunMin(baseline) {
 
 export function calculateNextContinuousRunMin(previousWeek, baseline) {
   const { workouts, continuousRunMin } = previousWeek;
-  const doneCount = workouts.filter((workout) => workout.state === 'done').length;
-  const growthFactor = doneCount >= workouts.length / 2 ? WEEKLY_GROWTH_FACTOR : 1;
+  const growthFactor =
+    countDoneWorkouts(workouts) >= workouts.length / 2 ? WEEKLY_GROWTH_FACTOR : 1;
   return clamp(
     continuousRunMin * growthFactor,
     getInitialContinuousRunMin(baseline),

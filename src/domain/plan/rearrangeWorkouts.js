@@ -1,12 +1,8 @@
 import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
 import { getRaceDay } from './racePhase';
+import { isWorkoutOpen } from './workoutState';
 
 const OPENING_TYPES = ['easy', 'walkrun'];
-
-/** An open workout can still be moved or replaced. */
-export function isWorkoutOpen(workout) {
-  return workout.state === 'planned' && !workout.isInProgress;
-}
 
 /** Returns `workouts` with movedWorkout on `day`. A workout on that day takes the vacated one. */
 function swapWorkoutDay(workouts, movedWorkout, day) {
@@ -38,18 +34,21 @@ export function omitReplacedWorkouts(newWorkouts, lockedWorkouts) {
   }, newWorkouts);
 }
 
-/** Describes each day of `week` as a destination for `workout`. */
+/**
+ * Returns the days of `week` to which `workout` can move, each as `{ day, localDate, dayWorkouts }`.
+ * Past days, race day and days with a done or running workout are excluded.
+ */
 export function listMoveTargets(week, workout, today) {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, day) => {
-    const localDate = addLocalDays(week.weekStart, day);
-    const dayWorkouts = week.workouts.filter((candidate) => candidate.day === day);
-    const isRaceDay = day === getRaceDay(week);
-    const isAvailable =
-      isWorkoutOpen(workout) &&
+  if (!isWorkoutOpen(workout)) return [];
+  return Array.from({ length: DAYS_PER_WEEK }, (_, day) => ({
+    day,
+    localDate: addLocalDays(week.weekStart, day),
+    dayWorkouts: week.workouts.filter((candidate) => candidate.day === day),
+  })).filter(
+    ({ day, localDate, dayWorkouts }) =>
       day !== workout.day &&
+      day !== getRaceDay(week) &&
       localDate >= today &&
-      !isRaceDay &&
-      dayWorkouts.every(isWorkoutOpen);
-    return { day, localDate, workouts: dayWorkouts, isRaceDay, isAvailable };
-  });
+      dayWorkouts.every(isWorkoutOpen),
+  );
 }

@@ -60,12 +60,11 @@ export function getPreTaperDistanceM(previousWeek) {
   return Math.min(previousWeek.fullDistanceM, calculateNextVolume(previousWeek).distanceM);
 }
 
-/** Returns the distance that "Keep last week's distance" restores, or null if it is not offered. */
-export function getKeepableDistanceM(week) {
-  const isOffered =
+export function canKeepLastWeekDistance(week) {
+  return (
     week.state === 'current' &&
     week.phase === 'build' &&
     SHRINKING_REASONS.includes(week.volumeReason) &&
-    week.fullDistanceM < week.previousFullDistanceM;
-  return isOffered ? week.previousFullDistanceM : null;
+    week.fullDistanceM < week.previousFullDistanceM
+  );
 }

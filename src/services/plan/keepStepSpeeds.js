@@ -1,7 +1,7 @@
 import { sumTargetDistanceM } from '@/domain/plan/planDistance';
-import { isWorkoutOpen } from '@/domain/plan/rearrangeWorkouts';
 import { getSpeedName } from '@/domain/plan/trainingSpeeds';
 import { rebuildWithinLimits } from '@/domain/plan/workoutLimits';
+import { isWorkoutOpen } from '@/domain/plan/workoutState';
 import { upsertKeptSpeed } from '@/storage/planSpeedRepository';
 import { selectCurrentWeek, updateWeek } from '@/storage/planWeekRepository';
 import { updateWorkout } from '@/storage/planWorkoutRepository';

@@ -1,4 +1,5 @@
-import { isWorkoutOpen, listMoveTargets } from '@/domain/plan/rearrangeWorkouts';
+import { listMoveTargets } from '@/domain/plan/rearrangeWorkouts';
+import { isWorkoutOpen } from '@/domain/plan/workoutState';
 import { selectCurrentWeek } from '@/storage/planWeekRepository';
 import { updateWorkout } from '@/storage/planWorkoutRepository';
 
@@ -14,7 +15,8 @@ export async function saveWorkoutDay(transaction, { week, workout, day }) {
 export async function moveWorkout(transaction, { workoutId, day, today }) {
   const week = await selectCurrentWeek(transaction);
   const workout = week.workouts.find(({ id }) => id === workoutId);
-  if (!workout || !listMoveTargets(week, workout, today)[day]?.isAvailable) {
+  const targets = workout ? listMoveTargets(week, workout, today) : [];
+  if (!targets.some((target) => target.day === day)) {
     throw new RangeError(`workoutId ${workoutId} cannot move to day ${day} on ${today}`);
   }
   await saveWorkoutDay(transaction, { week, workout, day });

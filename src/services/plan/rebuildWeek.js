@@ -1,6 +1,7 @@
 import { addLocalDays, getWeekStart } from '@/domain/calendar';
 import { buildNextWeek, buildStartingWeek } from '@/domain/plan/buildPlanWeek';
-import { getKeepableDistanceM } from '@/domain/plan/weeklyVolume';
+import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
+import { countDoneWorkouts } from '@/domain/plan/workoutState';
 import { deleteKeptSpeeds } from '@/storage/planSpeedRepository';
 import { selectCurrentWeek, selectWeek } from '@/storage/planWeekRepository';
 
@@ -30,9 +31,8 @@ async function buildFromPreviousWeek(transaction, week, { keepsDistance }) {
 
 /** Rebuilds the current `week` after a run of the previous week changed, unless it is under way. */
 export async function correctWeek(transaction, week) {
-  const hasDoneWorkout = week.workouts.some((workout) => workout.state === 'done');
   const isStartingWeek = week.startDay !== null;
-  if (hasDoneWorkout || isStartingWeek) return;
+  if (isStartingWeek || countDoneWorkouts(week.workouts) > 0) return;
 
   const keepsDistance = week.volumeReason === 'kept';
   const builtWeek = await buildFromPreviousWeek(transaction, week, { keepsDistance });
@@ -43,7 +43,7 @@ export async function correctWeek(transaction, week) {
 
 export async function keepLastWeekDistance(transaction) {
   const week = await selectCurrentWeek(transaction);
-  if (getKeepableDistanceM(week) === null) return;
+  if (!canKeepLastWeekDistance(week)) return;
   const builtWeek = await buildFromPreviousWeek(transaction, week, { keepsDistance: true });
   await saveRebuiltWeek(transaction, week, builtWeek);
 }

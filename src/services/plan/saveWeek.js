@@ -1,5 +1,6 @@
 import { sumTargetDistanceM } from '@/domain/plan/planDistance';
-import { isWorkoutOpen, omitReplacedWorkouts } from '@/domain/plan/rearrangeWorkouts';
+import { omitReplacedWorkouts } from '@/domain/plan/rearrangeWorkouts';
+import { isWorkoutOpen } from '@/domain/plan/workoutState';
 import { insertWeek, updateWeek } from '@/storage/planWeekRepository';
 import { deleteWorkout, insertWorkout } from '@/storage/planWorkoutRepository';
 

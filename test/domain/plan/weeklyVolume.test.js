@@ -1,5 +1,5 @@
 import { buildNextWeek } from '@/domain/plan/buildPlanWeek';
-import { getKeepableDistanceM } from '@/domain/plan/weeklyVolume';
+import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { buildClosedWeek, buildFirstWeek, buildPlanInputs } from '@test/helpers/planBuilders';
 
 function buildWeekAfter(previousWeek, options) {
@@ -66,7 +66,7 @@ describe('the weekly rule', () => {
   );
 });
 
-describe('getKeepableDistanceM', () => {
+describe('canKeepLastWeekDistance', () => {
   const shrunkWeek = {
     state: 'current',
     phase: 'build',
@@ -76,13 +76,13 @@ describe('getKeepableDistanceM', () => {
   };
 
   it.each([
-    ['that the weekly rule shrank', {}, 20000],
-    ['after a week without a run', { volumeReason: 'noRuns' }, 20000],
-    ['that grew', { fullDistanceM: 22000 }, null],
-    ['that the ceiling shrank', { volumeReason: 'ceiling' }, null],
-    ['in a taper', { phase: 'taper', volumeReason: 'floor' }, null],
-    ['that is closed', { state: 'closed' }, null],
-  ])('handles a week %s', (_, overrides, expectedM) => {
-    expect(getKeepableDistanceM({ ...shrunkWeek, ...overrides })).toBe(expectedM);
+    ['that the weekly rule shrank', {}, true],
+    ['after a week without a run', { volumeReason: 'noRuns' }, true],
+    ['that grew', { fullDistanceM: 22000 }, false],
+    ['that the ceiling shrank', { volumeReason: 'ceiling' }, false],
+    ['in a taper', { phase: 'taper', volumeReason: 'floor' }, false],
+    ['that is closed', { state: 'closed' }, false],
+  ])('handles a week %s', (_, overrides, expected) => {
+    expect(canKeepLastWeekDistance({ ...shrunkWeek, ...overrides })).toBe(expected);
   });
 });

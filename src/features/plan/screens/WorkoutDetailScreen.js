@@ -1,3 +1,50 @@
-export function WorkoutDetailScreen() {
-  return null;
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import { useTranslation } from 'react-i18next';
+
+import { CenteredMessage } from '@/shared/components/CenteredMessage';
+import { QueryContent } from '@/shared/components/QueryContent';
+import { Screen } from '@/shared/components/Screen';
+import { Tag } from '@/shared/components/Tag';
+import { TopBar } from '@/shared/components/TopBar';
+
+import { MoveWorkoutButton } from '../components/MoveWorkoutButton';
+import { getStatusTag } from '../components/statusTag';
+import { WorkoutAction } from '../components/WorkoutAction';
+import { WorkoutOverview } from '../components/WorkoutOverview';
+import { useWorkout } from '../hooks/useWorkout';
+
+function TopBarAccessory({ workout }) {
+  const statusTag = getStatusTag(workout);
+  return statusTag ? <Tag {...statusTag} /> : <MoveWorkoutButton workout={workout} />;
+}
+
+function WorkoutNotFound() {
+  const { t } = useTranslation();
+  return (
+    <CenteredMessage
+      icon={CalendarSync}
+      title={t('plan.detail.notFound.title')}
+      description={t('plan.detail.notFound.description')}
+    />
+  );
+}
+
+export function WorkoutDetailScreen({ navigation, route }) {
+  const workoutQuery = useWorkout(route.params.workoutId);
+  const workout = workoutQuery.data;
+
+  return (
+    <Screen
+      topBar={
+        <TopBar onBack={navigation.goBack}>
+          {workout && <TopBarAccessory workout={workout} />}
+        </TopBar>
+      }
+      footer={workout && workout.state !== 'missed' && <WorkoutAction workout={workout} />}
+    >
+      <QueryContent query={workoutQuery}>
+        {() => (workout ? <WorkoutOverview workout={workout} /> : <WorkoutNotFound />)}
+      </QueryContent>
+    </Screen>
+  );
 }

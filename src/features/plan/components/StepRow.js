@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isWorkStep } from '@/domain/workoutSteps';
+import { AppText } from '@/shared/components/AppText';
+import { Metric } from '@/shared/components/Metric';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { applyOpacity, radii, space } from '@/shared/theme/tokens';
+import { formatIncline, formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
+import { formatStepLength, joinWithDots } from '@/shared/utils/formatWorkout';
+
+export function StepRow({ step, color }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const backgroundColor = isWorkStep(step) ? color : applyOpacity(color, 0.4);
+
+  return (
+    <View accessible style={styles.row}>
+      <View style={[styles.marker, { backgroundColor }]} />
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{t(`workout.steps.${step.kind}`)}</AppText>
+        <AppText variant="mono">
+          {joinWithDots([formatStepLength(step, units), formatIncline(step.inclinePct).text])}
+        </AppText>
+      </View>
+      <View style={styles.speed}>
+        <Metric {...formatSpeed(step.speedKmh, units)} />
+        <AppText variant="monoSmall">{formatPace(step.speedKmh, units).text}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  marker: { alignSelf: 'stretch', width: 4, borderRadius: radii.pill },
+  texts: { flex: 1 },
+  speed: { alignItems: 'flex-end' },
+});

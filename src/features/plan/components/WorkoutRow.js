@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isWorkoutOpen } from '@/domain/plan/workoutState';
+import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { Tag } from '@/shared/components/Tag';
+import { workoutIcons } from '@/shared/components/workout/workoutIcons';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { useToday } from '@/shared/hooks/useToday';
+import { colors, iconSizes, space, workoutColors } from '@/shared/theme/tokens';
+import { formatDistance, formatIncline, formatSpeed } from '@/shared/utils/formatQuantity';
+import { formatWorkoutTitle, joinWithDots } from '@/shared/utils/formatWorkout';
+
+import { formatDayName } from './formatDayName';
+import { getStatusTag } from './statusTag';
+
+export function WorkoutRow({ workout }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { units } = useProfile();
+  const today = useToday();
+  const { type, state, localDate } = workout;
+  const isOverdue = isWorkoutOpen(workout) && localDate < today;
+  const statusTag = getStatusTag(workout);
+  const eyebrow = joinWithDots([formatDayName(localDate, today), isOverdue && t('plan.stillToDo')]);
+  const title = formatWorkoutTitle(workout, units);
+  const metrics = joinWithDots([
+    formatDistance(workout.targetDistanceM, units).text,
+    formatSpeed(workout.speedKmh, units).text,
+    formatIncline(workout.inclinePct).text,
+  ]);
+
+  return (
+    <IconRowPanel
+      icon={workoutIcons[type]}
+      color={state === 'missed' ? colors.textLabel : workoutColors[type]}
+      isHighlighted={localDate === today && state === 'planned'}
+      eyebrow={eyebrow}
+      title={title}
+      metrics={metrics}
+      aria-label={[eyebrow, title, metrics, statusTag?.label].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
+    >
+      {statusTag ? (
+        <View style={styles.status}>
+          <Tag {...statusTag} />
+        </View>
+      ) : (
+        <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+      )}
+    </IconRowPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Beside the short weekday, so that the title and the metrics keep the row's whole width.
+  status: { position: 'absolute', top: space.small, right: space.small },
+});
