@@ -1,3 +1,39 @@
-export function createHistoryService() {
-  return {};
+import { selectRunsBefore } from '@/storage/historyRunRepository';
+
+import { addPastRun, deleteRun, editRunDistance, shortenRun } from './changeRuns';
+import { loadPersonalRecords } from './loadPersonalRecords';
+import { loadRunSummary } from './loadRunSummary';
+
+const PAGE_SIZE = 30;
+
+/** `cursor` is null for the newest runs, and otherwise the previous page's nextCursor. */
+async function loadRunPage(connection, cursor) {
+  // The extra row tells whether another page follows.
+  const rows = await selectRunsBefore(connection, cursor, PAGE_SIZE + 1);
+  const runs = rows.slice(0, PAGE_SIZE);
+  if (rows.length <= PAGE_SIZE) return { runs, nextCursor: null };
+  const { localDate, startedAt, id } = runs.at(-1);
+  return { runs, nextCursor: { localDate, startedAt, id } };
+}
+
+export function createHistoryService({ platform, database, commitChange, getToday }) {
+  return {
+    getRunPage: (cursor) => database.read((connection) => loadRunPage(connection, cursor)),
+    getRunSummary: (runId) => database.read((connection) => loadRunSummary(connection, runId)),
+    getPersonalRecords: () => database.read(loadPersonalRecords),
+    addPastRun: (entry) =>
+      commitChange((transaction) =>
+        addPastRun(transaction, { entry, nowMs: platform.clock.getTimeMs() }),
+      ),
+    editRunDistance: ({ runId, distanceM }) =>
+      commitChange((transaction) =>
+        editRunDistance(transaction, { runId, distanceM, today: getToday() }),
+      ),
+    shortenRun: ({ runId, durationSec }) =>
+      commitChange((transaction) =>
+        shortenRun(transaction, { runId, durationSec, today: getToday() }),
+      ),
+    deleteRun: (runId) =>
+      commitChange((transaction) => deleteRun(transaction, { runId, today: getToday() })),
+  };
 }

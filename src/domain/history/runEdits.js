@@ -1,0 +1,68 @@
+// The runs and corrections that a runner types in. Each function returns Run columns.
+
+import { addSeconds } from 'date-fns/addSeconds';
+
+import { toLocalDate } from '@/domain/calendar';
+import { roundToDecimals } from '@/domain/math';
+import { isRunTooShort } from '@/domain/recording/recording';
+import { sumSegmentCalories, sumSegmentDistanceM } from '@/domain/segments';
+import { calculateSpeedKmh, SPEED_LIMITS_KMH } from '@/domain/speed';
+
+import { getDistanceScale } from './timeline';
+
+// Removes floating-point noise, which would give 8.2 km in 61:30 (8 km/h) the walking equation.
+const SPEED_DECIMAL_COUNT = 9;
+
+function calculateMeanSpeedKmh({ distanceM, durationSec }) {
+  return roundToDecimals(calculateSpeedKmh(distanceM, durationSec), SPEED_DECIMAL_COUNT);
+}
+
+/** @returns {'tooShort'|'tooSlow'|'tooFast'|null} Why no run can have these totals. */
+export function findTotalsError(totals) {
+  if (isRunTooShort(totals)) return 'tooShort';
+  const speedKmh = calculateMeanSpeedKmh(totals);
+  if (speedKmh < SPEED_LIMITS_KMH.min) return 'tooSlow';
+  return speedKmh > SPEED_LIMITS_KMH.max ? 'tooFast' : null;
+}
+
+/** Returns the `run` and the single `segment` of a run that was not recorded. */
+export function buildPastRun({ startedAtMs, durationSec, distanceM, inclinePct, weightKg }) {
+  const speedKmh = calculateMeanSpeedKmh({ distanceM, durationSec });
+  const segment = { startSec: 0, endSec: durationSec, speedKmh, inclinePct };
+  const run = {
+    mode: 'treadmill',
+    state: 'finished',
+    localDate: toLocalDate(startedAtMs),
+    startedAt: new Date(startedAtMs).toISOString(),
+    endedAt: addSeconds(startedAtMs, durationSec).toISOString(),
+    durationSec,
+    distanceM,
+    kcal: sumSegmentCalories([segment], { weightKg }),
+    weightKg,
+  };
+  return { run, segment };
+}
+
+/** The segments stay as entered, so a second correction does not compound the first. */
+export function correctRunDistance(run, segments, distanceM) {
+  const distanceScale = getDistanceScale({ distanceM }, segments);
+  return {
+    durationSec: run.durationSec,
+    distanceM,
+    kcal: sumSegmentCalories(segments, { weightKg: run.weightKg, distanceScale }),
+  };
+}
+
+/** Keeps the first durationSec of a treadmill run. A distance correction still applies to it. */
+export function truncateRun(run, segments, durationSec) {
+  const distanceScale = getDistanceScale(run, segments);
+  const keptSegments = segments
+    .filter((segment) => segment.startSec < durationSec)
+    .map((segment) => ({ ...segment, endSec: Math.min(segment.endSec, durationSec) }));
+  return {
+    endedAt: addSeconds(run.endedAt, durationSec - run.durationSec).toISOString(),
+    durationSec,
+    distanceM: sumSegmentDistanceM(keptSegments) * distanceScale,
+    kcal: sumSegmentCalories(keptSegments, { weightKg: run.weightKg, distanceScale }),
+  };
+}
