@@ -4,21 +4,22 @@ import { addPastRun, deleteRun, editRunDistance, shortenRun } from './changeRuns
 import { loadPersonalRecords } from './loadPersonalRecords';
 import { loadRunSummary } from './loadRunSummary';
 
-const PAGE_SIZE = 30;
+const DEFAULT_PAGE_SIZE = 30;
 
 /** `cursor` is null for the newest runs, and otherwise the previous page's nextCursor. */
-async function loadRunPage(connection, cursor) {
+async function loadRunPage(connection, cursor, pageSize) {
   // The extra row tells whether another page follows.
-  const rows = await selectRunsBefore(connection, cursor, PAGE_SIZE + 1);
-  const runs = rows.slice(0, PAGE_SIZE);
-  if (rows.length <= PAGE_SIZE) return { runs, nextCursor: null };
+  const rows = await selectRunsBefore(connection, cursor, pageSize + 1);
+  const runs = rows.slice(0, pageSize);
+  if (rows.length <= pageSize) return { runs, nextCursor: null };
   const { localDate, startedAt, id } = runs.at(-1);
   return { runs, nextCursor: { localDate, startedAt, id } };
 }
 
 export function createHistoryService({ platform, database, commitChange, getToday }) {
   return {
-    getRunPage: (cursor) => database.read((connection) => loadRunPage(connection, cursor)),
+    getRunPage: (cursor, pageSize = DEFAULT_PAGE_SIZE) =>
+      database.read((connection) => loadRunPage(connection, cursor, pageSize)),
     getRunSummary: (runId) => database.read((connection) => loadRunSummary(connection, runId)),
     getPersonalRecords: () => database.read(loadPersonalRecords),
     addPastRun: (entry) =>

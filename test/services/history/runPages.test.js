@@ -42,18 +42,18 @@ describe('getRunPage', () => {
   });
 
   it('has no nextCursor when the last run exactly fills the page', async () => {
-    const { services } = await launchWithSimultaneousRuns(30);
+    const { services } = await launchWithSimultaneousRuns(3);
 
-    const { nextCursor } = await services.history.getRunPage(null);
+    const { nextCursor } = await services.history.getRunPage(null, 3);
 
     expect(nextCursor).toBeNull();
   });
 
   it('continues after the cursor among runs with the same start', async () => {
-    const { services } = await launchWithSimultaneousRuns(32);
-    const { nextCursor } = await services.history.getRunPage(null);
+    const { services } = await launchWithSimultaneousRuns(5);
+    const { nextCursor } = await services.history.getRunPage(null, 3);
 
-    const { runs } = await services.history.getRunPage(nextCursor);
+    const { runs } = await services.history.getRunPage(nextCursor, 3);
 
     expect(runs.map((run) => run.id)).toEqual([2, 1]);
   });
