@@ -4,6 +4,7 @@ import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from './useReducedMotion';
 
 const DEFAULT_DURATION_MS = 600;
+const DEFAULT_EASING = Easing.out(Easing.cubic);
 
 /**
  * Returns an Animated.Value that eases from initialValue to each new targetValue, or jumps to it
@@ -11,7 +12,13 @@ const DEFAULT_DURATION_MS = 600;
  */
 export function useAnimatedNumber(
   targetValue,
-  { initialValue = 0, durationMs = DEFAULT_DURATION_MS, useNativeDriver = false, onFinish } = {},
+  {
+    initialValue = 0,
+    durationMs = DEFAULT_DURATION_MS,
+    easing = DEFAULT_EASING,
+    useNativeDriver = false,
+    onFinish,
+  } = {},
 ) {
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(
@@ -28,14 +35,14 @@ export function useAnimatedNumber(
     const animation = Animated.timing(animatedValue, {
       toValue: targetValue,
       duration: durationMs,
-      easing: Easing.out(Easing.cubic),
+      easing,
       useNativeDriver,
     });
     animation.start(({ finished }) => {
       if (finished) handleFinish();
     });
     return () => animation.stop();
-  }, [animatedValue, targetValue, durationMs, useNativeDriver, isMotionReduced]);
+  }, [animatedValue, targetValue, durationMs, easing, useNativeDriver, isMotionReduced]);
 
   return animatedValue;
 }
