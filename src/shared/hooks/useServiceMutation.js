@@ -6,26 +6,29 @@ import { useServices } from './useServices';
 
 /**
  * Wraps `saveData(services, input)`. `save(input)` never rejects: a failure is logged and shown as
- * a toast. A call made while another is pending is ignored, so a double tap saves once.
+ * a toast. A call made while another is pending only waits for it, so a double tap saves once.
  */
 export function useServiceMutation(saveData, { onSuccess } = {}) {
   const services = useServices();
   const { t } = useTranslation();
   // isPending changes only on the next render, which a second tap can precede.
-  const isSavingRef = useRef(false);
+  const pendingSaveRef = useRef(null);
   const mutation = useMutation({ mutationFn: (input) => saveData(services, input), onSuccess });
 
-  async function save(input) {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
+  async function runMutation(input) {
     try {
       await mutation.mutateAsync(input);
     } catch (error) {
       services.platform.logger.logError(error);
       services.showToast(t('common.saveFailed'));
     } finally {
-      isSavingRef.current = false;
+      pendingSaveRef.current = null;
     }
+  }
+
+  function save(input) {
+    pendingSaveRef.current ??= runMutation(input);
+    return pendingSaveRef.current;
   }
 
   return { save, isSaving: mutation.isPending };
