@@ -1,60 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  applyOpacity,
-  colors,
-  fontFamilies,
-  radii,
-  space,
-  touchSizes,
-} from '@/shared/theme/tokens';
-
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { chipLayoutStyles, ChoiceChip } from './ChoiceChip';
 
 /** Selects one of `options`, each `{ value, label }`. `value` may match none, as with presets. */
-export function ChoiceChips({ label, options, value, onChange }) {
+export function ChoiceChips({ label, options, value, onChange, chipStyle }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.label}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <AppText
-              variant="noteStrong"
-              style={[styles.label, isSelected && styles.selectedLabel]}
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={chipLayoutStyles.row}>
+      {options.map((option) => (
+        <ChoiceChip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={chipStyle}
+        />
+      ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: touchSizes.minimum,
-    minHeight: touchSizes.minimum,
-    paddingHorizontal: space.tiny / 2,
-    borderRadius: radii.row,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceVariant,
-  },
-  selectedChip: { borderColor: colors.brand, backgroundColor: applyOpacity(colors.brand, 0.15) },
-  label: { fontSize: 13, color: colors.textSecondary },
-  selectedLabel: { fontFamily: fontFamilies.extraBold, color: colors.textPrimary },
-});

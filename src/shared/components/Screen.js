@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '@/shared/theme/tokens';
+
+import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, a fixed `topBar`, scrolling `children`
@@ -24,9 +26,7 @@ export function Screen({ topBar, footer, isScrollable = true, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {topBar}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScreenScrollView contentStyle={styles.content}>{children}</ScreenScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

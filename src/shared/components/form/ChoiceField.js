@@ -1,22 +1,22 @@
-import { useController } from 'react-hook-form';
-
 import { OptionTabs } from '../OptionTabs';
 import { FieldFrame } from './FieldFrame';
+import { useField } from './useField';
 
-/** A form field that selects one of `options`, through OptionTabs or another `selector`. */
+/** A form field that selects from `options`, through OptionTabs or another `selector`. */
 export function ChoiceField({
   control,
   name,
   validate,
+  deps,
   label,
   hint,
-  options,
   selector: Selector = OptionTabs,
+  ...selectorProps
 }) {
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { value, error, onChange, frameRef } = useField({ control, name, validate, deps });
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <Selector label={label} options={options} value={field.value} onChange={field.onChange} />
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
+      <Selector label={label} value={value} onChange={onChange} {...selectorProps} />
     </FieldFrame>
   );
 }

@@ -6,10 +6,10 @@ import { AppText } from '../AppText';
 import { FieldError } from './FieldError';
 
 /** Puts a label above a form control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, style, children }) {
+export function FieldFrame({ ref, label, hint, error, style, children }) {
   return (
-    <View style={[styles.frame, style]}>
-      <AppText variant="label">{label}</AppText>
+    <View ref={ref} collapsable={false} style={[styles.frame, style]}>
+      {label && <AppText variant="label">{label}</AppText>}
       {children}
       <FieldError error={error} hint={hint} />
     </View>

@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { space } from '@/shared/theme/tokens';
 
 import { FieldFrame } from './FieldFrame';
 import { NumberInput } from './NumberInput';
+import { useField } from './useField';
 
 /**
  * One value typed in several inputs, because a number pad has no colon: a time or a height.
@@ -14,18 +14,14 @@ import { NumberInput } from './NumberInput';
  */
 export function MultipartField({ control, name, validate, label, hint, partNames }) {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name, rules: { validate } });
+  const { value, error, onChange, onBlur, frameRef } = useField({ control, name, validate });
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
       <View style={styles.row}>
-        {partNames.map((partName, partIndex) => (
+        {partNames.map((partName) => (
           <NumberInput
             key={partName}
-            ref={partIndex === 0 ? ref : undefined}
             isInteger
             label={t(`forms.parts.${partName}`, { label })}
             unit={t(`units.${partName}`)}

@@ -1,19 +1,14 @@
-import { useController } from 'react-hook-form';
-
 import { FieldFrame } from './FieldFrame';
 import { NumberInput } from './NumberInput';
+import { useField } from './useField';
 
 /** A form field whose value is the typed text. `validate` is a rule from utils/validateInput.js. */
-export function NumberField({ control, name, validate, label, hint, style, ...inputProps }) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name, rules: { validate } });
+export function NumberField({ control, name, validate, deps, label, hint, style, ...inputProps }) {
+  const { value, error, onChange, onBlur, frameRef } = useField({ control, name, validate, deps });
 
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error} style={style}>
       <NumberInput
-        ref={ref}
         label={label}
         value={value}
         hasError={Boolean(error)}

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import {
+  applyOpacity,
+  colors,
+  fontFamilies,
+  radii,
+  space,
+  touchSizes,
+} from '@/shared/theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** `role` is 'radio' or 'checkbox'. chipLayoutStyles arranges the chips of a group. */
+export function ChoiceChip({
+  role,
+  label,
+  accessibilityLabel = label,
+  isSelected,
+  onPress,
+  style,
+}) {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
+    >
+      <AppText variant="noteStrong" style={[styles.label, isSelected && styles.selectedLabel]}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export const chipLayoutStyles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // With the gaps, a fifth chip of this width does not fit in the row.
+  fourColumns: { flexBasis: '20%' },
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: touchSizes.minimum,
+    minHeight: touchSizes.minimum,
+    paddingHorizontal: space.tiny / 2,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceVariant,
+  },
+  selectedChip: { borderColor: colors.brand, backgroundColor: applyOpacity(colors.brand, 0.15) },
+  label: { fontSize: 13, color: colors.textSecondary },
+  selectedLabel: { fontFamily: fontFamilies.extraBold, color: colors.textPrimary },
+});
