@@ -1,9 +1,18 @@
 import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from './calendar';
 import { roundToDecimals } from './math';
+import { RACE_DISTANCES_M } from './raceDistances';
 
 export const MIN_DAYS_TO_TARGET = 14;
 export const MAX_WEEKLY_LOSS_KG = 1;
 export const MIN_HEALTHY_BMI = 18.5;
+// Shown as 0.5 kg or 1 lb.
+export const MIN_LOSS_KG = 0.45;
+// From about the world record to a brisk walk.
+export const TARGET_TIME_LIMITS_HOURS = {
+  [RACE_DISTANCES_M.half]: { min: 1, max: 4 },
+  [RACE_DISTANCES_M.full]: { min: 2, max: 8 },
+};
+
 const CM_PER_METRE = 100;
 // Weights compare in whole grams, so that a floating-point error never refuses a limit itself.
 const GRAM_DECIMAL_COUNT = 3;

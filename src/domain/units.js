@@ -5,6 +5,8 @@ export const METRES_PER_MILE = 1609.344;
 export const MS_PER_SECOND = 1000;
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
+export const CM_PER_INCH = 2.54;
+export const INCHES_PER_FOOT = 12;
 const KG_PER_POUND = 0.45359237;
 
 /** Returns the length of one kilometre or one mile. */
@@ -44,4 +46,10 @@ export function splitDuration(durationSec) {
     minutes: Math.floor((wholeSec % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE),
     seconds: wholeSec % SECONDS_PER_MINUTE,
   };
+}
+
+/** Rounds to the inch before splitting, so that 182 cm becomes 6 ft 0 in and not 5 ft 12 in. */
+export function splitHeight(heightCm) {
+  const wholeInches = Math.round(heightCm / CM_PER_INCH);
+  return { feet: Math.floor(wholeInches / INCHES_PER_FOOT), inches: wholeInches % INCHES_PER_FOOT };
 }

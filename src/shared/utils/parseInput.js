@@ -1,6 +1,12 @@
 // Each parser returns `{ value }`, or `{ errorCode }` with a key of forms.errors in the catalogue.
 
-import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE, splitDuration } from '@/domain/units';
+import {
+  CM_PER_INCH,
+  INCHES_PER_FOOT,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+  splitDuration,
+} from '@/domain/units';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 // '1,200' is 1200 in English and 1.2 in most of Europe.
@@ -18,19 +24,37 @@ export function parseDecimal(text) {
   return { value: Number(normalizedText.replace(',', '.')) };
 }
 
-/** Parses the texts of a time's inputs to seconds. A blank part is 0, and 90 minutes is valid. */
-export function parseDuration({ hours = '', minutes = '', seconds = '' }) {
-  const parts = [hours, minutes, seconds].map(parseDecimal);
+/** Parses the texts of a multipart field to an array of whole numbers. A blank part is 0. */
+function parseParts(texts) {
+  const parts = texts.map(parseDecimal);
   if (parts.every((part) => part.errorCode === 'empty')) return { errorCode: 'empty' };
 
   const counts = parts.map((part) => (part.errorCode === 'empty' ? 0 : part.value));
   if (!counts.every((count) => Number.isInteger(count) && count >= 0)) {
     return { errorCode: 'notWholeNumber' };
   }
-  const [hourCount, minuteCount, secondCount] = counts;
+  return { value: counts };
+}
+
+/** Parses the texts of a time's inputs to seconds. Without hours, 90 minutes is valid. */
+export function parseDuration({ hours = '', minutes = '', seconds = '' }) {
+  const parsed = parseParts([hours, minutes, seconds]);
+  if (parsed.errorCode) return parsed;
+
+  const [hourCount, minuteCount, secondCount] = parsed.value;
   if (secondCount >= SECONDS_PER_MINUTE) return { errorCode: 'secondsOverflow' };
   if (hourCount > 0 && minuteCount >= MINUTES_PER_HOUR) return { errorCode: 'minutesOverflow' };
   return { value: hourCount * SECONDS_PER_HOUR + minuteCount * SECONDS_PER_MINUTE + secondCount };
+}
+
+/** Parses the texts of a height's inputs to centimetres. Without feet, 69 inches is valid. */
+export function parseFeetAndInches({ feet, inches }) {
+  const parsed = parseParts([feet, inches]);
+  if (parsed.errorCode) return parsed;
+
+  const [footCount, inchCount] = parsed.value;
+  if (footCount > 0 && inchCount >= INCHES_PER_FOOT) return { errorCode: 'inchesOverflow' };
+  return { value: (footCount * INCHES_PER_FOOT + inchCount) * CM_PER_INCH };
 }
 
 /** The inverse of parseDuration, for prefilling. A null durationSec gives blank inputs. */

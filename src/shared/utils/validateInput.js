@@ -7,7 +7,7 @@ import { WEIGHT_LIMITS_KG } from '@/domain/weight';
 import { i18n } from '@/shared/i18n/i18n';
 
 import { getUnitLabel } from './formatQuantity';
-import { parseDecimal, parseDuration } from './parseInput';
+import { parseDecimal, parseDuration, parseFeetAndInches } from './parseInput';
 
 function checkRange({ value, errorCode }, { min, max, isInteger, rangeMessage }) {
   if (errorCode === 'empty') return rangeMessage;
@@ -28,6 +28,16 @@ export function createDurationRule({ isOptional = false, ...limits }) {
     const parsed = parseDuration(texts);
     return (isOptional && parsed.errorCode === 'empty') || checkRange(parsed, limits);
   };
+}
+
+/** min and max are in centimetres. */
+export function createFeetAndInchesRule(limits) {
+  return (texts) => checkRange(parseFeetAndInches(texts), limits);
+}
+
+/** For a ChoiceField whose value is null until the user chooses. */
+export function createChoiceRule(requiredMessage) {
+  return (value) => value !== null || requiredMessage;
 }
 
 export function createSpeedRule(units) {
