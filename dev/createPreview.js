@@ -8,6 +8,7 @@ import { createFakePlatform, startProcess } from '@test/fakes/fakePlatform';
 import { version } from '../package.json';
 import { generateScenario } from './scenarios/scenarios';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { createBrowserFiles } from './standIns/browserFiles';
 import { loadStoredPhone, persistPhone } from './standIns/browserStorage';
 import { createGpsSimulator } from './standIns/gpsSimulator';
 import { followRealTime } from './standIns/realTime';
@@ -33,6 +34,7 @@ export async function createPreview({ scenarioName, localDateTime }) {
   const platform = {
     ...createFakePlatform({ sqlJs, ...initialPhone }),
     appVersion: version,
+    files: createBrowserFiles(sqlJs),
     logger: { logError: console.error },
     DatePicker: BrowserDatePicker,
   };

@@ -21,7 +21,7 @@ export function persistPhone({ clock, database }) {
   function scheduleSave() {
     clearTimeout(saveTimeoutId);
     saveTimeoutId = setTimeout(() => {
-      if (database.isBusy()) scheduleSave();
+      if (database.isInTransaction()) scheduleSave();
       else set(DATABASE_KEY, database.exportFile());
     });
   }

@@ -3,6 +3,7 @@ import { createServices } from '@/services/createServices';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabase } from './fakeDatabase';
+import { createFakeFiles } from './fakeFiles';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNotifications } from './fakeNotifications';
@@ -25,6 +26,7 @@ export function createFakePlatform({ sqlJs, timeMs, databaseBytes }) {
     clock,
     appState: createFakeAppState(clock),
     database: createFakeDatabase(sqlJs, databaseBytes),
+    files: createFakeFiles(sqlJs),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),

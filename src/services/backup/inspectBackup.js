@@ -1,0 +1,76 @@
+import { assertBackupSize } from '@/domain/backup';
+import { getTotals, isRunTooShort } from '@/domain/recording/recording';
+import { propagateRunChange } from '@/services/propagateRunChange';
+import { assertIntegrity, assertOnboardingRows, assertTables } from '@/storage/backupChecks';
+import { assertBackupHeader, HEADER_SIZE_BYTES } from '@/storage/backupHeader';
+import { countRunsAfter, selectDataSummary } from '@/storage/backupRepository';
+import { selectTables } from '@/storage/backupSchema';
+import { createDatabase } from '@/storage/database';
+import { deleteRecording, finishRecording, selectRecording } from '@/storage/recordingRepository';
+
+/**
+ * @typedef {object} InspectedBackup
+ * @property {object} file The validated and migrated copy.
+ * @property {import('@/storage/backupRepository').DataSummary} summary
+ * @property {number} newerRunCount The runs on this phone that started after the backup's last.
+ */
+
+/** A run cannot be resumed from a backup, so it ends at its last save, as an abandoned run does. */
+async function finaliseUnfinishedRun(transaction) {
+  const recording = await selectRecording(transaction);
+  if (!recording) return;
+  if (isRunTooShort(getTotals(recording))) await deleteRecording(transaction, recording);
+  else await finishRecording(transaction, recording);
+  const { id: runId, localDate } = recording;
+  await propagateRunChange(transaction, { runId, localDate, today: localDate });
+}
+
+async function createPrivateCopy(files, pickedFile) {
+  assertBackupSize(pickedFile.sizeBytes);
+  const file = await files.copyToCache(pickedFile);
+  // An Android document provider may omit pickedFile.sizeBytes, so the copy is measured too.
+  const sizeBytes = files.getSizeBytes(file);
+  assertBackupSize(sizeBytes);
+  assertBackupHeader(files.readFirstBytes(file, HEADER_SIZE_BYTES), sizeBytes);
+  return file;
+}
+
+/** Validates and migrates `file`, and returns its summary. */
+async function prepareCopy({ platform, database }, file) {
+  const expectedTables = await database.read(selectTables);
+  const connection = await platform.database.openFile(file);
+  try {
+    await assertIntegrity(connection);
+    // Like the app's own database, it migrates on first use.
+    const backupDatabase = createDatabase(async () => connection);
+    return await backupDatabase.write(async (transaction) => {
+      await assertTables(transaction, expectedTables);
+      await assertOnboardingRows(transaction);
+      await finaliseUnfinishedRun(transaction);
+      return selectDataSummary(transaction);
+    });
+  } finally {
+    await connection.closeAsync();
+  }
+}
+
+/**
+ * Prepares a private copy of pickedFile for restoreBackup. Modifies neither pickedFile nor the
+ * app's data. Rejects with a RestoreError when pickedFile is not a usable backup.
+ *
+ * @returns {Promise<InspectedBackup>}
+ */
+export async function inspectBackup(context, pickedFile) {
+  const { files, logger } = context.platform;
+  try {
+    const file = await createPrivateCopy(files, pickedFile);
+    const summary = await prepareCopy(context, file);
+    const newerRunCount = await context.database.read((connection) =>
+      countRunsAfter(connection, summary.lastRunStartedAt),
+    );
+    return { file, summary, newerRunCount };
+  } catch (error) {
+    await files.clearCache().catch(logger.logError);
+    throw error;
+  }
+}
