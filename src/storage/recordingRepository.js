@@ -108,10 +108,3 @@ export async function selectRecording(connection) {
     pendingRows: NO_PENDING_ROWS,
   };
 }
-
-export function selectRoutePoints(connection, runId) {
-  return connection.getAllAsync(
-    'SELECT lat, lon, polylineIndex FROM TrackPoint WHERE runId = ? ORDER BY t',
-    [runId],
-  );
-}

@@ -1,3 +1,11 @@
+/**
+ * Marks a run from its recovery after a kill until it resumes.
+ *
+ * @typedef {object} Interruption
+ * @property {number} stoppedAtMs The time of the last write before the kill.
+ * @property {boolean} canCountGap Whether countInterruptionGap applies.
+ */
+
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '@/domain/units';
 
 import { advanceRecording, pauseRecording, resumeRecording } from './recording';
@@ -35,8 +43,12 @@ export function resolveInterruptedRun({ mode, savedAtMs, nowMs, wasKilled, isApp
 /** Pauses a killed run at its last write. */
 export function interruptRecording(recording) {
   if (recording.interruption) return recording;
-  const canCountGap = recording.mode === 'treadmill' && !recording.timer.isPaused;
-  return { ...pauseRecording(recording), interruption: { canCountGap } };
+  const { mode, timer } = recording;
+  const interruption = {
+    stoppedAtMs: timer.updatedAtMs,
+    canCountGap: mode === 'treadmill' && !timer.isPaused,
+  };
+  return { ...pauseRecording(recording), interruption };
 }
 
 /** Continues an interrupted treadmill run as if it had never stopped. */

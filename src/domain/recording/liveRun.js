@@ -17,7 +17,7 @@
  * @property {number} inclinePct 0 outdoors.
  * @property {'searching'|'good'|'weak'|null} signal Null on a treadmill.
  * @property {LiveGuidance|null} guidance Null for a free run.
- * @property {{ canCountGap: boolean }|null} interruption Set while a recovered run is paused.
+ * @property {import('./interruptedRun').Interruption|null} interruption
  * @property {boolean} hasFinishFailed
  *
  * @typedef {object} LiveGuidance
@@ -28,6 +28,7 @@
  * @property {number|null} remainingSec Whole seconds left of `step`; an estimate for an outdoor
  *   distance step. Null after the last step.
  * @property {number|null} remainingM Null unless `step` is a distance step.
+ * @property {number} stepProgress From 0 to 1.
  *
  * @typedef {import('@/domain/workoutSteps').WorkoutStep} WorkoutStep
  */
@@ -53,19 +54,20 @@ function describeGuidance(guidance, { durationSec, distanceM, speedKmh }) {
   const { steps, stepIndex, stepStartDistanceM } = guidance;
   const step = getStep(guidance);
   const position = { steps, stepIndex, step, nextStep: getStep(guidance, stepIndex + 1) };
-  if (!step) return { ...position, remainingSec: null, remainingM: null };
+  if (!step) return { ...position, remainingSec: null, remainingM: null, stepProgress: 1 };
 
   const projectedLeg = {
     startSec: durationSec,
     startDistanceM: distanceM,
     speedKmh: speedKmh > 0 ? speedKmh : step.speedKmh,
   };
-  const coveredM = distanceM - stepStartDistanceM;
-  return {
-    ...position,
-    remainingSec: findStepEndSec(guidance, projectedLeg) - durationSec,
-    remainingM: step.distanceM ? Math.max(0, step.distanceM - coveredM) : null,
-  };
+  const remainingSec = findStepEndSec(guidance, projectedLeg) - durationSec;
+  if (step.durationSec) {
+    const stepProgress = 1 - remainingSec / step.durationSec;
+    return { ...position, remainingSec, remainingM: null, stepProgress };
+  }
+  const remainingM = Math.max(0, stepStartDistanceM + step.distanceM - distanceM);
+  return { ...position, remainingSec, remainingM, stepProgress: 1 - remainingM / step.distanceM };
 }
 
 /** @returns {LiveRun} */

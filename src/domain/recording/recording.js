@@ -12,7 +12,7 @@
  * @property {import('./guidance').Guidance|null} guidance Null for a free run.
  * @property {import('./openSegment').OpenSegment|null} segment Null outdoors.
  * @property {import('./outdoorRecording').Track|null} track Null on a treadmill.
- * @property {{ canCountGap: boolean }|null} interruption Set from a recovery until the resume.
+ * @property {import('./interruptedRun').Interruption|null} interruption
  * @property {boolean} hasFinishFailed Set from a failed finish until the resume.
  * @property {import('./pendingRows').PendingRows} pendingRows
  */
@@ -32,8 +32,8 @@ import { NO_PENDING_ROWS } from './pendingRows';
 import { advanceTimer, getElapsedSec, pauseTimer, resumeTimer, startTimer } from './runTimer';
 import { advanceTreadmill, endTreadmillStep } from './treadmillRecording';
 
-const MIN_RUN_DURATION_SEC = 60;
-const MIN_RUN_DISTANCE_M = 50;
+export const MIN_RUN_DURATION_SEC = 60;
+export const MIN_RUN_DISTANCE_M = 50;
 
 /**
  * A guided run has `workout` (`{ type, steps }`). A free treadmill run has `settings`

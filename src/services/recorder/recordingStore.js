@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { extendRoute } from '@/domain/history/route';
 import { toLiveRun } from '@/domain/recording/liveRun';
 import { dequeueRows } from '@/domain/recording/pendingRows';
 
@@ -7,25 +8,27 @@ import { dequeueRows } from '@/domain/recording/pendingRows';
  * @typedef {object} RecorderState
  * @property {import('@/domain/recording/liveRun').LiveRun|null} run Replaced on every tick, batch
  *   of fixes and command. A restored run is first published with its saved totals.
- * @property {{ lat: number, lon: number, polylineIndex: number }[]} route The points to draw.
+ * @property {import('@/domain/history/route').RoutePoint[]} route Simplified for drawing.
+ * @property {number|null} finishedRunId Set from a saved finish until the next run.
  */
 
 /** Holds the current recording and publishes it in a zustand store of RecorderState. */
 export function createRecordingStore() {
-  const store = createStore(() => ({ run: null, route: [] }));
+  const store = createStore(() => ({ run: null, route: [], finishedRunId: null }));
   let currentRecording = null;
 
   function setRecording(recording, addedPoints = []) {
     currentRecording = recording;
     store.setState(({ route }) => ({
       run: toLiveRun(recording),
-      route: addedPoints.length === 0 ? route : route.concat(addedPoints),
+      route: addedPoints.length === 0 ? route : extendRoute(route, addedPoints),
+      finishedRunId: null,
     }));
   }
 
-  function clearRecording() {
+  function clearRecording(finishedRunId = store.getState().finishedRunId) {
     currentRecording = null;
-    store.setState({ run: null, route: [] });
+    store.setState({ run: null, route: [], finishedRunId });
   }
 
   return {

@@ -48,8 +48,8 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
     recordingStore.setRecording(recording);
   }
 
-  async function closeRun() {
-    recordingStore.clearRecording();
+  async function closeRun(finishedRunId) {
+    recordingStore.clearRecording(finishedRunId);
     await location.stopUpdates().catch(logger.logError);
   }
 
@@ -94,7 +94,7 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
       await finishRecording(transaction, recording);
       await propagateChange(transaction, recording);
     });
-    await closeRun();
+    await closeRun(recording.id);
     return { status: 'saved', runId: recording.id };
   }
 

@@ -1,6 +1,8 @@
+import { extendRoute } from '@/domain/history/route';
 import { interruptRecording, resolveInterruptedRun } from '@/domain/recording/interruptedRun';
 import { i18n } from '@/shared/i18n/i18n';
-import { selectRecording, selectRoutePoints } from '@/storage/recordingRepository';
+import { selectTrackPoints } from '@/storage/historyRunRepository';
+import { selectRecording } from '@/storage/recordingRepository';
 
 /** Handles a run after a kill or a time in the background. The recorder serialises the calls. */
 export function createRunRecovery(context, { recordingStore, saver, lifecycle }) {
@@ -46,10 +48,10 @@ export function createRunRecovery(context, { recordingStore, saver, lifecycle })
     const recording = recordingStore.getRecording();
     if (recording?.mode !== 'outdoor') return;
     const savedPoints = await database.read((connection) =>
-      selectRoutePoints(connection, recording.id),
+      selectTrackPoints(connection, recording.id),
     );
     const { trackPoints: unsavedPoints } = recordingStore.getRecording().pendingRows;
-    recordingStore.setRoute(savedPoints.concat(unsavedPoints));
+    recordingStore.setRoute(extendRoute(savedPoints, unsavedPoints));
   }
 
   return { resolveRun, reconcileLocationUpdates, loadRoute };

@@ -1,0 +1,46 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsRunPaused } from '@/features/run/hooks/useLiveRun';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { useServices } from '@/shared/hooks/useServices';
+import { colors, space } from '@/shared/theme/tokens';
+
+import { FinishButton } from './FinishButton';
+
+export function LiveRunControls({ isCompact }) {
+  const { t } = useTranslation();
+  const { recorder } = useServices();
+  const { icon, ...buttonProps } = useIsRunPaused()
+    ? {
+        icon: Play,
+        label: t('run.live.resume'),
+        accent: colors.positive,
+        onPress: recorder.resumeRun,
+      }
+    : {
+        icon: Pause,
+        label: t('run.live.pause'),
+        accent: colors.textPrimary,
+        onPress: recorder.pauseRun,
+      };
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        size="running"
+        icon={isCompact ? undefined : icon}
+        style={styles.button}
+        {...buttonProps}
+      />
+      <FinishButton hasIcon={!isCompact} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.stack },
+  button: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { METRES_PER_KM } from '@/domain/units';
+import { useLiveRun } from '@/features/run/hooks/useLiveRun';
+import { Metric } from '@/shared/components/Metric';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { formatDistance, formatDuration, formatNumber } from '@/shared/utils/formatQuantity';
+
+/** What is left of the current step: '150 m left', '1.25 km left' or '0:45 left'. */
+export function StepCountdown({ variant }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const remainingM = useLiveRun((run) => run.guidance.remainingM);
+  const remainingSec = useLiveRun((run) => run.guidance.remainingSec);
+
+  if (remainingM === null) {
+    return (
+      <Metric
+        variant={variant}
+        value={formatDuration(remainingSec)}
+        unit={t('run.guidance.timeLeft')}
+      />
+    );
+  }
+  const { value, unit } =
+    units === 'km' && Math.round(remainingM) < METRES_PER_KM
+      ? { value: formatNumber(remainingM), unit: t('units.metres') }
+      : formatDistance(remainingM, units, 2);
+  return <Metric variant={variant} value={value} unit={t('run.guidance.distanceLeft', { unit })} />;
+}

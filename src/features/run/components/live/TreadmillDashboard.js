@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLiveRun } from '@/features/run/hooks/useLiveRun';
+import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
+import { useServices } from '@/shared/hooks/useServices';
+
+import { GuidancePanel } from './GuidancePanel';
+import { LiveDistance, LiveFigureGrid } from './LiveFigures';
+import { RunNoticeGate } from './RunNoticeGate';
+import { TreadmillControls } from '../treadmill/TreadmillControls';
+
+const MIN_HEIGHT_FOR_LARGE_DISTANCE = 210;
+
+export function TreadmillDashboard({ isCompact }) {
+  const { recorder } = useServices();
+  const settings = useLiveRun(({ speedKmh, inclinePct }) => ({ speedKmh, inclinePct }));
+  const [{ height }, handleLayout] = useLayoutSize();
+  return (
+    <>
+      <View onLayout={handleLayout} style={styles.figures}>
+        <LiveDistance isLarge={height >= MIN_HEIGHT_FOR_LARGE_DISTANCE} />
+        <LiveFigureGrid columnCount={3} />
+      </View>
+      <RunNoticeGate>
+        <GuidancePanel hasProfile={!isCompact} />
+        <TreadmillControls {...settings} isCompact={isCompact} onChange={recorder.changeSettings} />
+      </RunNoticeGate>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flex: 1, justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,55 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+
+import { useLocationAccess } from '@/features/run/hooks/useLocationAccess';
+import { useRunSetup } from '@/features/run/hooks/useRunSetup';
+import { OptionTabs } from '@/shared/components/OptionTabs';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { Screen } from '@/shared/components/Screen';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { formatDistance } from '@/shared/utils/formatQuantity';
+import { joinWithDots } from '@/shared/utils/formatWorkout';
+
+import { OutdoorSetup } from './OutdoorSetup';
+import { SetupFooter } from './SetupFooter';
+import { TreadmillSetup } from './TreadmillSetup';
+
+export function RunSetupForm({ topBar, workout, trainingSpeeds }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const setup = useRunSetup({ workout, trainingSpeeds });
+  const locationAccess = useLocationAccess();
+  const modeOptions = [
+    { value: 'treadmill', label: t('workout.modes.treadmill'), icon: Gauge },
+    { value: 'outdoor', label: t('workout.modes.outdoor'), icon: MapPin },
+  ];
+  const eyebrow = workout
+    ? joinWithDots([
+        t(`workout.types.${workout.type}`),
+        formatDistance(workout.targetDistanceM, units).text,
+      ])
+    : t('workout.freeRun');
+
+  function handleModeChange(mode) {
+    setup.setMode(mode);
+    if (mode === 'outdoor') locationAccess.requestAccess();
+  }
+
+  return (
+    <Screen topBar={topBar} footer={<SetupFooter setup={setup} locationAccess={locationAccess} />}>
+      <PageTitle eyebrow={eyebrow} title={t('run.setup.title')} />
+      <OptionTabs
+        label={t('run.setup.mode')}
+        options={modeOptions}
+        value={setup.mode}
+        onChange={handleModeChange}
+      />
+      {setup.mode === 'treadmill' ? (
+        <TreadmillSetup setup={setup} trainingSpeeds={trainingSpeeds} />
+      ) : (
+        <OutdoorSetup setup={setup} locationAccess={locationAccess} />
+      )}
+    </Screen>
+  );
+}
