@@ -52,7 +52,7 @@ const widgetOptions = {
       label: text.widget.label,
       description: text.widget.description,
       previewImage: './assets/widget-preview.png',
-      minWidth: '220dp',
+      minWidth: '250dp',
       minHeight: '110dp',
       targetCellWidth: 4,
       targetCellHeight: 2,

@@ -9,7 +9,10 @@ import { i18n } from '@/shared/i18n/i18n';
 import { buildBrandMarkSvg } from '@/shared/theme/brandMark';
 import { applyOpacity, colors, fontFamilies, iconSizes, radii, space } from '@/shared/theme/tokens';
 
-const MIN_TALL_HEIGHT_DP = 150;
+const MIN_REGULAR_HEIGHT_DP = 160;
+// The library cannot align baselines, so baselineOffset raises the text beside the distance.
+const REGULAR_SIZES = { padding: space.card, gap: space.stack, distance: 44, baselineOffset: 10 };
+const COMPACT_SIZES = { padding: space.small, gap: space.tiny, distance: 24, baselineOffset: 3 };
 const MARK_SVG = buildBrandMarkSvg({
   size: iconSizes.medium,
   barColor: colors.brand,
@@ -23,21 +26,19 @@ function WidgetText({ text, style, maxLines = 1 }) {
   return <TextWidget text={text} style={style} maxLines={maxLines} allowFontScaling={false} />;
 }
 
-function WidgetCard({ label, accessibilityLabel, isTall, children }) {
+function WidgetCard({ label, accessibilityLabel, sizes, children }) {
   return (
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: APP_LINKS.home }}
       accessibilityLabel={accessibilityLabel}
-      style={{ ...styles.card, paddingVertical: isTall ? space.card : space.small }}
+      style={{ ...styles.card, paddingVertical: sizes.padding }}
     >
       <FlexWidget style={styles.spacedRow}>
         <WidgetText text={label.toUpperCase()} style={styles.label} />
         <SvgWidget svg={MARK_SVG} style={styles.mark} />
       </FlexWidget>
-      <FlexWidget style={{ width: 'match_parent', flexGap: isTall ? space.stack : space.tiny }}>
-        {children}
-      </FlexWidget>
+      <FlexWidget style={{ width: 'match_parent', flexGap: sizes.gap }}>{children}</FlexWidget>
     </FlexWidget>
   );
 }
@@ -53,7 +54,7 @@ function WidgetProgressBar({ progress }) {
   );
 }
 
-function WeekTotals({ widgetData, isTall }) {
+function WeekTotals({ widgetData, sizes }) {
   const { distance, plannedDistance, calories, runCount, progress } = widgetData;
   const plannedText = i18n.t('device.widget.ofPlanned', { planned: plannedDistance.text });
   const runCountText = i18n.t('device.widget.runCount', { count: runCount });
@@ -64,14 +65,13 @@ function WeekTotals({ widgetData, isTall }) {
     calories: calories.text,
   });
   return (
-    <WidgetCard
-      label={i18n.t('device.widget.thisWeek')}
-      accessibilityLabel={summary}
-      isTall={isTall}
-    >
+    <WidgetCard label={i18n.t('device.widget.thisWeek')} accessibilityLabel={summary} sizes={sizes}>
       <FlexWidget style={styles.distanceRow}>
-        <WidgetText text={distance.value} style={{ ...styles.title, fontSize: isTall ? 44 : 28 }} />
-        <WidgetText text={plannedText} style={{ ...styles.note, marginBottom: isTall ? 7 : 3 }} />
+        <WidgetText text={distance.value} style={{ ...styles.title, fontSize: sizes.distance }} />
+        <WidgetText
+          text={plannedText}
+          style={{ ...styles.note, marginBottom: sizes.baselineOffset }}
+        />
       </FlexWidget>
       <WidgetProgressBar progress={progress} />
       <FlexWidget style={styles.spacedRow}>
@@ -82,10 +82,10 @@ function WeekTotals({ widgetData, isTall }) {
   );
 }
 
-function OnboardingPrompt({ isTall }) {
+function OnboardingPrompt({ sizes }) {
   const body = i18n.t('device.widget.onboardingBody');
   return (
-    <WidgetCard label={i18n.t('device.appName')} accessibilityLabel={body} isTall={isTall}>
+    <WidgetCard label={i18n.t('device.appName')} accessibilityLabel={body} sizes={sizes}>
       <WidgetText text={i18n.t('device.widget.onboardingTitle')} style={styles.title} />
       <WidgetText text={body} style={styles.note} maxLines={2} />
     </WidgetCard>
@@ -94,9 +94,9 @@ function OnboardingPrompt({ isTall }) {
 
 /** `widgetData` is null before onboarding. */
 export function WeeklyProgressWidget({ widgetData, heightDp }) {
-  const isTall = heightDp >= MIN_TALL_HEIGHT_DP;
-  if (widgetData === null) return <OnboardingPrompt isTall={isTall} />;
-  return <WeekTotals widgetData={widgetData} isTall={isTall} />;
+  const sizes = heightDp >= MIN_REGULAR_HEIGHT_DP ? REGULAR_SIZES : COMPACT_SIZES;
+  if (widgetData === null) return <OnboardingPrompt sizes={sizes} />;
+  return <WeekTotals widgetData={widgetData} sizes={sizes} />;
 }
 
 const styles = {
