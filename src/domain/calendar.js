@@ -3,9 +3,11 @@
 
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -40,4 +42,10 @@ export function getWeekStart(localDate) {
 export function getWeekRange(localDate) {
   const fromDate = getWeekStart(localDate);
   return { fromDate, toDate: addLocalDays(fromDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns the inclusive range of the month that contains localDate. */
+export function getMonthRange(localDate) {
+  const date = parseLocalDate(localDate);
+  return { fromDate: toLocalDate(startOfMonth(date)), toDate: toLocalDate(endOfMonth(date)) };
 }

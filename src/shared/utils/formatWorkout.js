@@ -1,4 +1,4 @@
-import { RACE_DISTANCES_M } from '@/domain/raceDistances';
+import { getRaceKey } from '@/domain/raceDistances';
 import { METRES_PER_KM, SECONDS_PER_MINUTE } from '@/domain/units';
 import { isWorkStep } from '@/domain/workoutSteps';
 import { i18n } from '@/shared/i18n/i18n';
@@ -53,8 +53,5 @@ export function formatWorkoutTitle({ type, steps }, units) {
 
 /** Returns 'Half marathon' for 21097, and likewise for the other RACE_DISTANCES_M. */
 export function formatRaceName(raceDistanceM) {
-  const raceKey = Object.keys(RACE_DISTANCES_M).find(
-    (key) => RACE_DISTANCES_M[key] === raceDistanceM,
-  );
-  return i18n.t(`workout.races.${raceKey}`);
+  return i18n.t(`workout.races.${getRaceKey(raceDistanceM)}`);
 }
