@@ -9,7 +9,7 @@ import { Panel } from './Panel';
 /**
  * A row-sized panel: an icon disc, then an uppercase `eyebrow`, a `title`, a monospaced `metrics`
  * line and a `description` (all but the title optional), then `children`. isHighlighted tints the
- * panel and fills the disc with `color`.
+ * panel and fills the disc with `color`. titleAccessory ends the title's line.
  */
 export function IconRowPanel({
   icon,
@@ -17,6 +17,7 @@ export function IconRowPanel({
   isHighlighted = false,
   eyebrow,
   title,
+  titleAccessory,
   metrics,
   description,
   style,
@@ -33,7 +34,12 @@ export function IconRowPanel({
             {eyebrow}
           </AppText>
         )}
-        <AppText variant="rowTitle">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" style={styles.title}>
+            {title}
+          </AppText>
+          {titleAccessory}
+        </View>
         {metrics && <AppText variant="mono">{metrics}</AppText>}
         {description && <AppText variant="note">{description}</AppText>}
       </View>
@@ -52,4 +58,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   texts: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.small,
+  },
+  title: { flexShrink: 1 },
 });
