@@ -20,6 +20,6 @@ export async function replaceCurrentGoal(connection, goal) {
   });
 }
 
-export function updateGoal(connection, goalId, { status, targetDate }) {
-  return updateRow(connection, 'Goal', goalId, { status, targetDate });
+export function updateGoal(connection, goalId, { status, targetDate, startWeightKg }) {
+  return updateRow(connection, 'Goal', goalId, { status, targetDate, startWeightKg });
 }

@@ -1,0 +1,50 @@
+import { isRaceDay, isRaceWeek } from './raceGoal';
+
+// GPS can measure a race short, and a warm-up must not count as the race.
+const MIN_RACE_DISTANCE_RATIO = 0.9;
+
+function getRaceDayAgenda(goal, todayRuns) {
+  const minDistanceM = goal.raceDistanceM * MIN_RACE_DISTANCE_RATIO;
+  const run = todayRuns.find(({ distanceM }) => distanceM >= minDistanceM);
+  return run ? { kind: 'raceDone', run } : { kind: 'race' };
+}
+
+/**
+ * Returns `{ kind: 'workout', workout }`, `{ kind: 'race' }` or `{ kind: 'none' }` for the rest of
+ * the week. A skipped workout comes last, and never in race week, when rest matters more.
+ */
+function findNextEvent({ goal, plannedWorkouts, today }) {
+  const upcomingWorkout = plannedWorkouts.find(({ localDate }) => localDate > today);
+  if (upcomingWorkout) return { kind: 'workout', workout: upcomingWorkout };
+  if (isRaceWeek(goal, today)) return { kind: goal.targetDate > today ? 'race' : 'none' };
+  const skippedWorkout = plannedWorkouts.at(-1);
+  return skippedWorkout ? { kind: 'workout', workout: skippedWorkout } : { kind: 'none' };
+}
+
+/**
+ * Chooses what Home leads with. `workouts` are the current week's, and todayRuns are today's
+ * finished runs, both in chronological order. The result is one of:
+ *
+ * - `{ kind: 'race' }`
+ * - `{ kind: 'raceDone', run }`
+ * - `{ kind: 'workout', workout, partialRun }`, where partialRun was too short to complete it
+ * - `{ kind: 'done', workout, run, nextEvent }`, where `workout` is null for a rest day's run
+ * - `{ kind: 'rest', nextEvent }`
+ */
+export function getDayAgenda({ goal, workouts, todayRuns, today }) {
+  if (isRaceDay(goal, today)) return getRaceDayAgenda(goal, todayRuns);
+
+  const plannedWorkouts = workouts.filter(({ state }) => state === 'planned');
+  const workout = plannedWorkouts.find(({ localDate }) => localDate === today);
+  if (workout) {
+    const partialRun = todayRuns.findLast((run) => run.plannedWorkoutId === workout.id) ?? null;
+    return { kind: 'workout', workout, partialRun };
+  }
+
+  const nextEvent = findNextEvent({ goal, plannedWorkouts, today });
+  if (todayRuns.length === 0) return { kind: 'rest', nextEvent };
+
+  const doneWorkout = workouts.findLast(({ localDate }) => localDate === today) ?? null;
+  const run = todayRuns.find(({ id }) => id === doneWorkout?.runId) ?? todayRuns.at(-1);
+  return { kind: 'done', workout: doneWorkout, run, nextEvent };
+}

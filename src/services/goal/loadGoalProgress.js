@@ -1,0 +1,48 @@
+import { calculateDailyMeanKcal } from '@/domain/goal/calorieTargets';
+import { countDaysToRace } from '@/domain/goal/raceGoal';
+import { buildPrediction } from '@/domain/goal/racePrediction';
+import {
+  calculateKcalPerKm,
+  calculateWeightProgress,
+  getEasyRunRange,
+} from '@/domain/goal/weightGoal';
+import { getPredictionRange } from '@/domain/prediction';
+import { selectBaseline } from '@/storage/profileRepository';
+import {
+  selectEasyRunTotals,
+  selectGoalEffort,
+  selectQualifyingRuns,
+  selectRunTotals,
+} from '@/storage/runStatisticsRepository';
+
+import { loadTrainingSpeeds } from '../plan/loadTrainingSpeeds';
+
+async function loadWeightProgress(connection, { goal, week, profile, today }) {
+  const { kcal: burnedKcal } = await selectRunTotals(connection, { fromDate: goal.startDate });
+  const easyRunTotals = await selectEasyRunTotals(connection, getEasyRunRange(today));
+  const { easyKmh } = await loadTrainingSpeeds(connection);
+  return calculateWeightProgress({
+    goal,
+    burnedKcal,
+    kcalPerKm: calculateKcalPerKm({ easyRunTotals, easyKmh, profile }),
+    dailyKcal: calculateDailyMeanKcal(week, profile),
+    today,
+  });
+}
+
+async function loadRaceProgress(connection, { goal, today }) {
+  const { recent5kSec } = await selectBaseline(connection);
+  const qualifyingRuns = await selectQualifyingRuns(connection, getPredictionRange(today));
+  return {
+    prediction: buildPrediction(qualifyingRuns, recent5kSec),
+    goalEffort: goal.status === 'achieved' ? await selectGoalEffort(connection, goal) : null,
+    daysToRace: countDaysToRace(goal, today),
+  };
+}
+
+/** `inputs` is `{ goal, week, profile, today }`. The shape of the result depends on goal.kind. */
+export function loadGoalProgress(connection, inputs) {
+  return inputs.goal.kind === 'weight'
+    ? loadWeightProgress(connection, inputs)
+    : loadRaceProgress(connection, inputs);
+}
