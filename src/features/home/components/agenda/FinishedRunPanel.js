@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { calculateSpeedKmh } from '@/domain/speed';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { colors } from '@/shared/theme/tokens';
+import { formatDuration, formatPace, formatRunDistance } from '@/shared/utils/formatQuantity';
+import { formatRaceName, formatWorkoutTitle } from '@/shared/utils/formatWorkout';
+
+import { FigureRow } from '../FigureRow';
+import { PanelHeader } from '../PanelHeader';
+import { PanelSection, SectionedPanel } from '../SectionedPanel';
+
+/** Shows today's `run`, titled by raceDistanceM, by its `workout`, or else as a free run. */
+export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { units } = useProfile();
+  const speedKmh = calculateSpeedKmh(run.distanceM, run.durationSec);
+  const figures = [
+    { label: t('home.figures.distance'), ...formatRunDistance(run.distanceM, units) },
+    { label: t('home.figures.time'), value: formatDuration(run.durationSec) },
+    { label: t('home.figures.pace'), ...formatPace(speedKmh, units) },
+  ];
+
+  function formatTitle() {
+    if (raceDistanceM) return formatRaceName(raceDistanceM);
+    return workout ? formatWorkoutTitle(workout, units) : t('workout.freeRun');
+  }
+
+  return (
+    <SectionedPanel accent={colors.positive}>
+      <PanelSection
+        accessibilityHint={t('home.finishedRun.summaryHint')}
+        onPress={() => navigation.navigate('RunSummary', { runId: run.id })}
+      >
+        <PanelHeader
+          icon={Check}
+          accent={colors.positive}
+          label={t('home.finishedRun.label')}
+          title={formatTitle()}
+        />
+        <FigureRow figures={figures} />
+      </PanelSection>
+      {children}
+    </SectionedPanel>
+  );
+}

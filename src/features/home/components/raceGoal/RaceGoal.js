@@ -1,0 +1,75 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '@/shared/hooks/useProfile';
+import { useToday } from '@/shared/hooks/useToday';
+import { colors } from '@/shared/theme/tokens';
+import { formatDate, formatDayAndMonth } from '@/shared/utils/formatDate';
+import { formatGoalTitle } from '@/shared/utils/formatGoal';
+import { formatDuration } from '@/shared/utils/formatQuantity';
+
+import { FooterRow } from '../FooterRow';
+import { GoalOutcomePanel } from '../GoalOutcomePanel';
+import { SectionedPanel } from '../SectionedPanel';
+import { PredictionPrompt, PredictionSummary } from './PredictionSummary';
+
+function RaceOutcome({ goal, goalEffort, daysToRace }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const today = useToday();
+
+  if (goalEffort) {
+    return (
+      <GoalOutcomePanel
+        icon={Trophy}
+        accent={colors.positive}
+        label={t('home.goal.achieved')}
+        title={formatGoalTitle(goal, units)}
+        description={t('home.raceGoal.achieved', {
+          time: formatDuration(goalEffort.durationSec),
+          date: formatDayAndMonth(goalEffort.localDate, today),
+        })}
+      />
+    );
+  }
+  if (daysToRace === null || daysToRace >= 0) return null;
+  return (
+    <GoalOutcomePanel
+      icon={Flag}
+      accent={colors.brand}
+      label={t('home.raceGoal.over.label', { date: formatDayAndMonth(goal.targetDate, today) })}
+      title={t('home.raceGoal.over.title')}
+      description={t('home.raceGoal.over.description')}
+    />
+  );
+}
+
+function RaceCountdown({ raceDate, daysToRace }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <FooterRow
+      icon={Flag}
+      color={colors.brand}
+      title={t('home.raceGoal.countdown', { count: daysToRace })}
+      description={`${formatDate(raceDate, 'weekday')} ${formatDayAndMonth(raceDate, today)}`}
+    />
+  );
+}
+
+export function RaceGoal({ goal, progress: { prediction, goalEffort, daysToRace } }) {
+  return (
+    <>
+      <RaceOutcome goal={goal} goalEffort={goalEffort} daysToRace={daysToRace} />
+      <SectionedPanel>
+        {prediction ? (
+          <PredictionSummary goal={goal} prediction={prediction} />
+        ) : (
+          <PredictionPrompt goal={goal} />
+        )}
+        {daysToRace > 0 && <RaceCountdown raceDate={goal.targetDate} daysToRace={daysToRace} />}
+      </SectionedPanel>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import { useProfile } from '@/shared/hooks/useProfile';
+import { colors } from '@/shared/theme/tokens';
+import { formatGoalTitle, formatWeightLoss } from '@/shared/utils/formatGoal';
+import { formatCalories } from '@/shared/utils/formatQuantity';
+
+import { GoalOutcomePanel } from '../GoalOutcomePanel';
+import { DistanceLeftPanel } from './DistanceLeftPanel';
+import { OverduePanel } from './OverduePanel';
+import { WeighInRow } from './WeighInRow';
+
+function AchievedPanel({ goal, progress, children }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  return (
+    <GoalOutcomePanel
+      icon={Trophy}
+      accent={colors.positive}
+      label={t('home.goal.achieved')}
+      title={formatGoalTitle(goal, units)}
+      description={t('home.weightGoal.achieved', {
+        calories: formatCalories(progress.burnedKcal).text,
+        loss: formatWeightLoss(progress.burnedLossKg, units),
+      })}
+    >
+      {children}
+    </GoalOutcomePanel>
+  );
+}
+
+const STATE_PANELS = { active: DistanceLeftPanel, overdue: OverduePanel, achieved: AchievedPanel };
+
+export function WeightGoal({ goal, progress }) {
+  const StatePanel = STATE_PANELS[progress.state];
+  return (
+    <StatePanel goal={goal} progress={progress}>
+      <WeighInRow goal={goal} />
+    </StatePanel>
+  );
+}
