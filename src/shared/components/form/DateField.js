@@ -29,6 +29,7 @@ export function DateField({
   control,
   name,
   validate,
+  deps,
   label,
   hint,
   mode = 'date',
@@ -41,6 +42,7 @@ export function DateField({
     control,
     name,
     validate,
+    deps,
   });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { Icon, patternName } = MODES[mode];

@@ -12,9 +12,9 @@ import { useField } from './useField';
  * partNames are keys of forms.parts in the catalogue, such as ['minutes', 'seconds'], and the
  * field's value is an object with the text typed for each.
  */
-export function MultipartField({ control, name, validate, label, hint, partNames }) {
+export function MultipartField({ control, name, validate, deps, label, hint, partNames }) {
   const { t } = useTranslation();
-  const { value, error, onChange, onBlur, frameRef } = useField({ control, name, validate });
+  const { value, error, onChange, onBlur, frameRef } = useField({ control, name, validate, deps });
 
   return (
     <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
