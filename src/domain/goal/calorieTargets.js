@@ -1,20 +1,6 @@
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { startOfMonth } from 'date-fns/startOfMonth';
-
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getWeekRange,
-  parseLocalDate,
-  toLocalDate,
-} from '../calendar';
+import { countDaysBetween, DAYS_PER_WEEK, getMonthRange, getWeekRange } from '../calendar';
 import { sumBy } from '../math';
 import { estimateWorkoutTotals } from '../workoutSteps';
-
-export function getMonthRange(localDate) {
-  const date = parseLocalDate(localDate);
-  return { fromDate: toLocalDate(startOfMonth(date)), toDate: toLocalDate(endOfMonth(date)) };
-}
 
 function sumWorkoutCalories(workouts, profile) {
   return sumBy(workouts, (workout) => estimateWorkoutTotals(workout.steps, profile).kcal);

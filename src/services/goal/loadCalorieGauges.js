@@ -1,5 +1,5 @@
-import { getWeekRange } from '@/domain/calendar';
-import { calculateCalorieTargets, getMonthRange } from '@/domain/goal/calorieTargets';
+import { getMonthRange, getWeekRange } from '@/domain/calendar';
+import { calculateCalorieTargets } from '@/domain/goal/calorieTargets';
 import { selectWorkoutsInRange } from '@/storage/planWorkoutRepository';
 import { selectRunTotals } from '@/storage/runStatisticsRepository';
 

@@ -2,7 +2,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
-import { fromDisplayWeight } from '@/domain/units';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { DateField } from '@/shared/components/form/DateField';
 import { NumberField } from '@/shared/components/form/NumberField';
@@ -11,7 +10,7 @@ import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { useToday } from '@/shared/hooks/useToday';
 import { formatWeight, getUnitLabel } from '@/shared/utils/formatQuantity';
-import { parseDecimal } from '@/shared/utils/parseInput';
+import { parseWeightKg, toWeightText } from '@/shared/profileForms/weightText';
 import { createWeightRule } from '@/shared/utils/validateInput';
 
 import { RecentWeighIns } from './RecentWeighIns';
@@ -20,7 +19,7 @@ export function WeighInForm({ weighIns, onSaved }) {
   const { t } = useTranslation();
   const { units, weightKg: latestWeightKg } = useProfile();
   const today = useToday();
-  const latestWeightText = formatWeight(latestWeightKg, units).value;
+  const latestWeightText = toWeightText(latestWeightKg, units);
   // Deleting the latest weigh-in changes these values; an edited field keeps its own.
   const { control, handleSubmit } = useForm({
     values: { weightText: latestWeightText, date: parseLocalDate(today) },
@@ -30,9 +29,7 @@ export function WeighInForm({ weighIns, onSaved }) {
   function logWeight({ goal }, { weightText, date }) {
     // Converting the rounded latestWeightText back would change an unedited weight.
     const weightKg =
-      weightText === latestWeightText
-        ? latestWeightKg
-        : fromDisplayWeight(parseDecimal(weightText).value, units);
+      weightText === latestWeightText ? latestWeightKg : parseWeightKg(weightText, units);
     return goal.logWeight({ localDate: toLocalDate(date), weightKg });
   }
 

@@ -2,7 +2,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
 
 import { isRaceDay } from '@/domain/goal/raceGoal';
+import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { PageTitle } from '@/shared/components/PageTitle';
+import { Panel } from '@/shared/components/Panel';
+import { WeekReason } from '@/shared/components/plan/WeekReason';
 import { PlaceholderPanel } from '@/shared/components/PlaceholderPanel';
 import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
@@ -29,6 +32,11 @@ function HomeContent({ overview }) {
         <NewRunButton />
       </PageTitle>
       <DayAgenda agenda={agenda} goal={goal} />
+      {canKeepLastWeekDistance(week) && (
+        <Panel>
+          <WeekReason week={week} />
+        </Panel>
+      )}
       {!hasRuns && (
         <PlaceholderPanel
           icon={Footprints}

@@ -10,6 +10,7 @@ import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { useToday } from '@/shared/hooks/useToday';
+import { validateTargetDate } from '@/shared/profileForms/goal/goalRules';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatWeightLoss } from '@/shared/utils/formatGoal';
 
@@ -46,6 +47,14 @@ export function TargetDateForm({ goal, progress: { remainingLossKg, projectedDat
         name="targetDate"
         label={t('home.newDate.label')}
         minimumDate={parseLocalDate(earliestDate)}
+        validate={(date) =>
+          validateTargetDate({
+            targetDate: toLocalDate(date),
+            lossKg: remainingLossKg,
+            today,
+            units,
+          })
+        }
       />
     </SheetBody>
   );
