@@ -1,7 +1,5 @@
-export const BYTES_PER_GB = 1e9;
-
 // Ten years of a one-hour outdoor run every day take about 0.7 GB.
-export const MAX_BACKUP_SIZE_BYTES = 2 * BYTES_PER_GB;
+export const MAX_BACKUP_SIZE_BYTES = 2e9;
 
 /** A restore that was refused for a reason that the user can act on. */
 export class RestoreError extends Error {
