@@ -1,14 +1,24 @@
-// The runs and corrections that a runner types in. Each function returns Run columns.
+// The runs and corrections that a runner types in.
 
 import { addSeconds } from 'date-fns/addSeconds';
 
 import { toLocalDate } from '@/domain/calendar';
 import { roundToDecimals } from '@/domain/math';
-import { isRunTooShort } from '@/domain/recording/recording';
+import {
+  isRunTooShort,
+  MIN_RUN_DISTANCE_M,
+  MIN_RUN_DURATION_SEC,
+} from '@/domain/recording/recording';
 import { sumSegmentCalories, sumSegmentDistanceM } from '@/domain/segments';
 import { calculateSpeedKmh, SPEED_LIMITS_KMH } from '@/domain/speed';
+import { SECONDS_PER_HOUR } from '@/domain/units';
 
-import { getDistanceScale } from './timeline';
+import { buildTreadmillTimeline, getDistanceScale, interpolateElapsedSec } from './timeline';
+
+export const PAST_RUN_DURATION_LIMITS_SEC = {
+  min: MIN_RUN_DURATION_SEC,
+  max: 24 * SECONDS_PER_HOUR,
+};
 
 // Removes floating-point noise, which would give 8.2 km in 61:30 (8 km/h) the walking equation.
 const SPEED_DECIMAL_COUNT = 9;
@@ -51,6 +61,13 @@ export function correctRunDistance(run, segments, distanceM) {
     distanceM,
     kcal: sumSegmentCalories(segments, { weightKg: run.weightKg, distanceScale }),
   };
+}
+
+/** Returns the shortest duration at which a treadmill run is still long enough to keep. */
+export function findMinDurationSec(run, segments) {
+  const timeline = buildTreadmillTimeline(run, segments);
+  const minDistanceSec = Math.ceil(interpolateElapsedSec(timeline, MIN_RUN_DISTANCE_M));
+  return Math.max(MIN_RUN_DURATION_SEC, minDistanceSec);
 }
 
 /** Keeps the first durationSec of a treadmill run. A distance correction still applies to it. */

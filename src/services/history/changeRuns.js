@@ -4,6 +4,7 @@ import { toLocalDate } from '@/domain/calendar';
 import {
   buildPastRun,
   correctRunDistance,
+  findMinDurationSec,
   findTotalsError,
   truncateRun,
 } from '@/domain/history/runEdits';
@@ -57,12 +58,13 @@ export async function editRunDistance(transaction, { runId, distanceM, today }) 
 
 export async function shortenRun(transaction, { runId, durationSec, today }) {
   const { run, segments } = await loadTreadmillRun(transaction, runId);
-  if (durationSec > run.durationSec) {
-    throw new RangeError(`durationSec must be at most ${run.durationSec}, received ${durationSec}`);
+  const minDurationSec = findMinDurationSec(run, segments);
+  if (durationSec < minDurationSec || durationSec > run.durationSec) {
+    throw new RangeError(
+      `durationSec must be between ${minDurationSec} and ${run.durationSec}, received ${durationSec}`,
+    );
   }
-  const totals = truncateRun(run, segments, durationSec);
-  assertValidTotals(totals);
-  await updateRunTotals(transaction, runId, totals);
+  await updateRunTotals(transaction, runId, truncateRun(run, segments, durationSec));
   await truncateChildRows(transaction, runId, durationSec);
   await propagateRunChange(transaction, { runId, localDate: run.localDate, today });
 }

@@ -1,3 +1,79 @@
-export function AddRunScreen() {
-  return null;
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PAST_RUN_DURATION_LIMITS_SEC } from '@/domain/history/runEdits';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { NumberField } from '@/shared/components/form/NumberField';
+import { UnsavedChangesGuard } from '@/shared/components/form/UnsavedChangesGuard';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { Screen } from '@/shared/components/Screen';
+import { TopBar } from '@/shared/components/TopBar';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
+import { useServices } from '@/shared/hooks/useServices';
+import { parseDecimal, toDurationTexts } from '@/shared/utils/parseInput';
+import { createInclineRule } from '@/shared/utils/validateInput';
+
+import { RunDistanceField } from '../components/entry/RunDistanceField';
+import { RunDurationField } from '../components/entry/RunDurationField';
+import { RunStartFields } from '../components/entry/RunStartFields';
+import { combineDateAndTime, parseDistanceM, parseRunDurationSec } from '../utils/runEntryRules';
+
+function createDefaultValues(nowMs) {
+  const now = new Date(nowMs);
+  return { date: now, time: now, duration: toDurationTexts(null), distance: '', incline: '0' };
+}
+
+export function AddRunScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const { clock } = useServices().platform;
+  const [defaultValues] = useState(() => createDefaultValues(clock.getTimeMs()));
+  const { control, handleSubmit } = useForm({ defaultValues });
+  const durationTexts = useWatch({ control, name: 'duration' });
+  const durationSec = parseRunDurationSec(durationTexts, PAST_RUN_DURATION_LIMITS_SEC);
+  const { save, isSaving } = useServiceMutation(
+    ({ history }, { date, time, distance, incline }) =>
+      history.addPastRun({
+        startedAtMs: combineDateAndTime(date, time),
+        durationSec,
+        distanceM: parseDistanceM(distance, units),
+        inclinePct: parseDecimal(incline).value,
+      }),
+    { onSuccess: (runId) => navigation.replace('RunSummary', { runId, isNew: true }) },
+  );
+
+  return (
+    <Screen
+      topBar={<TopBar backIcon={X} backLabel={t('common.close')} onBack={navigation.goBack} />}
+      footer={
+        <ActionButton
+          label={t('summary.addRun.action')}
+          isLoading={isSaving}
+          onPress={handleSubmit(save)}
+        />
+      }
+    >
+      <PageTitle title={t('summary.addRun.title')} description={t('summary.addRun.description')} />
+      <RunStartFields control={control} />
+      <RunDurationField
+        control={control}
+        limitsSec={PAST_RUN_DURATION_LIMITS_SEC}
+        deps="distance"
+      />
+      <RunDistanceField control={control} durationSec={durationSec} />
+      <NumberField
+        control={control}
+        name="incline"
+        isSigned
+        label={t('summary.incline')}
+        unit={t('units.percent')}
+        hint={t('summary.addRun.inclineHint')}
+        validate={createInclineRule()}
+      />
+      <UnsavedChangesGuard control={control} />
+    </Screen>
+  );
 }

@@ -1,0 +1,16 @@
+/** Opens Run Setup for today's workout. */
+export async function openWorkoutSetup({ pressControl, waitForText }) {
+  await pressControl('Start');
+  await waitForText('Ready to run?');
+}
+
+export async function openFreeRunSetup({ pressControl, waitForText }) {
+  await pressControl('New run');
+  await pressControl('Free run');
+  await waitForText('Ready to run?');
+}
+
+export async function startRun({ pressControl, waitForText }) {
+  await pressControl('Start');
+  await waitForText('Hold to finish');
+}

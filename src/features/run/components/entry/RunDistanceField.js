@@ -1,0 +1,35 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { calculateSpeedKmh } from '@/domain/speed';
+import { NumberField } from '@/shared/components/form/NumberField';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { formatPace, formatSpeed, getUnitLabel } from '@/shared/utils/formatQuantity';
+
+import { createDistanceRules, parseDistanceM } from '../../utils/runEntryRules';
+
+/** The form's `distance`, with the pace that it gives. durationSec is null while it is unknown. */
+export function RunDistanceField({ control, durationSec }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const distanceM = parseDistanceM(useWatch({ control, name: 'distance' }), units);
+
+  function formatHint() {
+    const speedKmh = calculateSpeedKmh(distanceM, durationSec);
+    return t('summary.paceHint', {
+      pace: formatPace(speedKmh, units).text,
+      speed: formatSpeed(speedKmh, units).text,
+    });
+  }
+
+  return (
+    <NumberField
+      control={control}
+      name="distance"
+      label={t('summary.distance')}
+      unit={getUnitLabel('distance', units)}
+      hint={distanceM > 0 && durationSec !== null ? formatHint() : undefined}
+      validate={createDistanceRules(durationSec, units)}
+    />
+  );
+}

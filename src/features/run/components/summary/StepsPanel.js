@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isWorkStep } from '@/domain/workoutSteps';
+import { AppText } from '@/shared/components/AppText';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { applyOpacity, colors, radii } from '@/shared/theme/tokens';
+import { formatPace, formatSpeed, getUnitLabel } from '@/shared/utils/formatQuantity';
+import { formatStepLength } from '@/shared/utils/formatWorkout';
+
+import { ExpandablePanel } from './ExpandablePanel';
+import { SummaryHeaderRow, SummaryRow } from './SummaryRow';
+
+const COLLAPSED_ROW_COUNT = 11;
+
+/** Formats a step as planned or as run. Both are measured in the planned dimension. */
+function formatEffort({ speedKmh, distanceM, durationSec }, { planned, isTreadmill, units }) {
+  return {
+    speed: (isTreadmill ? formatSpeed : formatPace)(speedKmh, units),
+    lengthText: formatStepLength(
+      planned.distanceM ? { distanceM, durationSec } : { durationSec },
+      units,
+    ),
+  };
+}
+
+function EffortCell({ speed, lengthText, color }) {
+  return (
+    <View style={styles.column}>
+      <AppText variant="monoStrong" align="right" color={color}>
+        {speed.value}
+      </AppText>
+      <AppText variant="monoSmall" align="right">
+        {lengthText}
+      </AppText>
+    </View>
+  );
+}
+
+function StepRow({ planned, actual, isTreadmill, color }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const kindName = t(`workout.steps.${planned.kind}`);
+  const name = planned.repeatCount ? `${kindName} ${planned.repeatIndex + 1}` : kindName;
+  const plannedEffort = formatEffort(planned, { planned, isTreadmill, units });
+  const actualEffort = actual && formatEffort(actual, { planned, isTreadmill, units });
+  const labelKey = actual ? 'summary.steps.row' : 'summary.steps.notRunRow';
+  const backgroundColor = isWorkStep(planned) ? color : applyOpacity(color, 0.4);
+
+  return (
+    <SummaryRow label={t(labelKey, { name, planned: plannedEffort, actual: actualEffort })}>
+      <View style={[styles.marker, { backgroundColor }]} />
+      <AppText variant="noteStrong" style={styles.name}>
+        {name}
+      </AppText>
+      <EffortCell {...plannedEffort} color={colors.textSecondary} />
+      {actualEffort ? (
+        <EffortCell {...actualEffort} />
+      ) : (
+        <AppText variant="caption" align="right" color={colors.textLabel} style={styles.column}>
+          {t('summary.steps.notRun')}
+        </AppText>
+      )}
+    </SummaryRow>
+  );
+}
+
+/** Lists each step of a guided run as planned and as run: by speed, or outdoors by pace. */
+export function StepsPanel({ stepResults, isTreadmill, color }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const paceUnit = t('summary.paceUnit', { unit: getUnitLabel('pace', units) });
+
+  return (
+    <ExpandablePanel
+      title={t('summary.steps.title')}
+      unit={isTreadmill ? getUnitLabel('speed', units) : paceUnit}
+      header={
+        <SummaryHeaderRow
+          titles={[t('summary.steps.planned'), t('summary.steps.actual')]}
+          columnStyle={styles.column}
+        />
+      }
+      rows={stepResults.map((result, stepIndex) => (
+        <StepRow key={stepIndex} {...result} isTreadmill={isTreadmill} color={color} />
+      ))}
+      collapsedRowCount={COLLAPSED_ROW_COUNT}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { alignSelf: 'stretch', width: 4, borderRadius: radii.pill },
+  name: { flex: 1 },
+  column: { minWidth: '24%' },
+});
