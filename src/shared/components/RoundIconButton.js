@@ -7,9 +7,10 @@ import { colors, iconSizes, radii, touchSizes } from '@/shared/theme/tokens';
 /** `label` is what a screen reader says. isPlain omits the disc, for use inside a panel. */
 export function RoundIconButton({ icon: Icon, label, isPlain = false, isDisabled, onPress }) {
   const handlePress = useHapticPress(onPress);
+  const iconColor = isDisabled ? colors.inactive : colors.textPrimary;
   return (
     <IconButton
-      icon={() => <Icon color={colors.textPrimary} size={iconSizes.medium} />}
+      icon={() => <Icon color={iconColor} size={iconSizes.medium} />}
       accessibilityLabel={label}
       mode={isPlain ? undefined : 'outlined'}
       containerColor={isPlain ? undefined : colors.surface}

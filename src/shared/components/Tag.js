@@ -4,9 +4,9 @@ import { applyOpacity, colors, iconSizes, radii, space } from '@/shared/theme/to
 
 import { AppText } from './AppText';
 
-export function Tag({ label, icon: Icon, color = colors.textSecondary }) {
+export function Tag({ label, icon: Icon, color = colors.textSecondary, style }) {
   return (
-    <View style={[styles.tag, { backgroundColor: applyOpacity(color, 0.15) }]}>
+    <View style={[styles.tag, { backgroundColor: applyOpacity(color, 0.15) }, style]}>
       {Icon && <Icon color={color} size={iconSizes.small} />}
       <AppText variant="caption" color={color}>
         {label}
