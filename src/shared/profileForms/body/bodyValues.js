@@ -4,6 +4,7 @@ import { roundToDecimals } from '@/domain/math';
 import { splitHeight } from '@/domain/units';
 import { parseDecimal, parseFeetAndInches } from '@/shared/utils/parseInput';
 
+import { findChanges } from '../findChanges';
 import { convertWeightText, parseWeightKg, toWeightText } from '../weightText';
 
 const BLANK_HEIGHTS = { km: '', mi: { feet: '', inches: '' } };
@@ -48,4 +49,10 @@ export function convertBodyValues(values, { fromUnits, toUnits }) {
     weight: convertWeightText(values.weight, { fromUnits, toUnits }),
     height: toHeightValue(parseHeightCm(values.height, fromUnits), toUnits),
   };
+}
+
+/** Returns the properties of `body` that `values` change. */
+export function findBodyChanges(body, values, units) {
+  const initialValues = toBodyValues(body, units);
+  return findChanges(parseBodyValues(initialValues, units), parseBodyValues(values, units));
 }

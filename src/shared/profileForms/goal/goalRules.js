@@ -56,11 +56,12 @@ export function validateTargetDate({ targetDate, lossKg, today, units }) {
   });
 }
 
-export function createTargetTimeRule(raceDistanceM) {
+export function validateCustomTime(texts, { raceDistanceM }) {
   const limitsHours = TARGET_TIME_LIMITS_HOURS[raceDistanceM];
-  return createDurationRule({
+  const validateDuration = createDurationRule({
     min: limitsHours.min * SECONDS_PER_HOUR,
     max: limitsHours.max * SECONDS_PER_HOUR,
     rangeMessage: i18n.t('profile.goal.targetTimeRange', limitsHours),
   });
+  return validateDuration(texts);
 }

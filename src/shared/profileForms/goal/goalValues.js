@@ -5,6 +5,7 @@ import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { SECONDS_PER_MINUTE } from '@/domain/units';
 import { parseDuration, toDurationTexts } from '@/shared/utils/parseInput';
 
+import { findChanges } from '../findChanges';
 import { convertWeightText, parseWeightKg, toWeightText } from '../weightText';
 
 const PRESET_TIMES_MIN = {
@@ -76,4 +77,10 @@ export function parseGoalValues(values, units) {
 
 export function convertGoalValues(values, { fromUnits, toUnits }) {
   return { ...values, targetLoss: convertWeightText(values.targetLoss, { fromUnits, toUnits }) };
+}
+
+/** Returns the properties of `goal` that `values` change. */
+export function findGoalChanges(goal, values, { units, today }) {
+  const initialValues = toGoalValues(goal, { units, today });
+  return findChanges(parseGoalValues(initialValues, units), parseGoalValues(values, units));
 }

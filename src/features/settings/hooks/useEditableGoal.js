@@ -1,0 +1,13 @@
+import { isGoalFinished } from '@/domain/goal/goalCompletion';
+import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
+
+async function loadEditableGoal(services) {
+  const { goal, goalProgress, today } = await services.goal.getOverview();
+  if (isGoalFinished(goal, today)) return null;
+  return { ...goal, remainingLossKg: goalProgress.remainingLossKg };
+}
+
+/** Loads the storedGoal of GoalFields: null for a finished goal, which can only be replaced. */
+export function useEditableGoal() {
+  return useServiceQuery(['editableGoal'], loadEditableGoal);
+}

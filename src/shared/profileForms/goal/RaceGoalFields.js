@@ -1,0 +1,95 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { parseLocalDate, toLocalDate } from '@/domain/calendar';
+import { getEarliestTargetDate } from '@/domain/goalLimits';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
+import { calculateSpeedKmh } from '@/domain/speed';
+import { ChoiceChips } from '@/shared/components/ChoiceChips';
+import { ChoiceField } from '@/shared/components/form/ChoiceField';
+import { DateField } from '@/shared/components/form/DateField';
+import { MultipartField } from '@/shared/components/form/MultipartField';
+import { useToday } from '@/shared/hooks/useToday';
+import { formatTargetTime } from '@/shared/utils/formatGoal';
+import { formatDuration, formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
+import { formatRaceName } from '@/shared/utils/formatWorkout';
+
+import { validateCustomTime, validateTargetDate } from './goalRules';
+import { GoalSummary } from './GoalSummary';
+import { CUSTOM_PRESET_INDEX, getPresetTimesSec, parseGoalValues } from './goalValues';
+
+const GOAL_DISTANCES_M = [RACE_DISTANCES_M.half, RACE_DISTANCES_M.full];
+
+function RaceSummary({ goal, units }) {
+  const { t } = useTranslation();
+  const speedKmh = calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec);
+  return (
+    <GoalSummary
+      description={t('profile.goal.raceSummary', { time: formatDuration(goal.targetTimeSec) })}
+      metrics={[
+        { label: t('profile.goal.pace'), ...formatPace(speedKmh, units) },
+        { label: t('profile.goal.treadmillSpeed'), ...formatSpeed(speedKmh, units) },
+      ]}
+    />
+  );
+}
+
+export function RaceGoalFields({ control, units, storedGoal }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const values = useWatch({ control });
+  const isCustomTime = values.presetIndex === CUSTOM_PRESET_INDEX;
+  const hasValidTime = !isCustomTime || validateCustomTime(values.customTime, values) === true;
+  const presetOptions = getPresetTimesSec(values.raceDistanceM).map((timeSec, presetIndex) => ({
+    value: presetIndex,
+    label: t('profile.goal.preset', { time: formatTargetTime(timeSec) }),
+  }));
+
+  function validateRaceDate(date) {
+    const targetDate = date && toLocalDate(date);
+    // The stored date stays valid, so that the target time can be changed until race day.
+    if (targetDate === null || targetDate === storedGoal?.targetDate) return true;
+    return validateTargetDate({ targetDate, today, units });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="raceDistanceM"
+        deps="customTime"
+        label={t('profile.goal.distance')}
+        options={GOAL_DISTANCES_M.map((value) => ({ value, label: formatRaceName(value) }))}
+      />
+      <ChoiceField
+        control={control}
+        name="presetIndex"
+        label={t('profile.goal.targetTime')}
+        selector={ChoiceChips}
+        options={[
+          ...presetOptions,
+          { value: CUSTOM_PRESET_INDEX, label: t('profile.goal.custom') },
+        ]}
+      />
+      {isCustomTime && (
+        <MultipartField
+          control={control}
+          name="customTime"
+          label={t('profile.goal.customTime')}
+          partNames={['hours', 'minutes', 'seconds']}
+          validate={validateCustomTime}
+        />
+      )}
+      {hasValidTime && <RaceSummary goal={parseGoalValues(values, units)} units={units} />}
+      <DateField
+        control={control}
+        name="raceDate"
+        isOptional
+        label={t('profile.goal.raceDate')}
+        hint={t('profile.goal.raceDateHint')}
+        minimumDate={parseLocalDate(getEarliestTargetDate(today))}
+        validate={validateRaceDate}
+      />
+    </>
+  );
+}
