@@ -29,6 +29,12 @@ const TREADMILL_RUN = {
   chronometerStartMs: 1_805_094_000_000,
 };
 
+function runForegroundHandler() {
+  registerNotificationHandlers();
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  return handleNotification();
+}
+
 beforeEach(async () => {
   await notifications.clear();
   jest.clearAllMocks();
@@ -64,10 +70,9 @@ describe('local notification', () => {
   });
 
   it('lists a foreground notification without a banner, sound or badge', async () => {
-    registerNotificationHandlers();
-    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    await notifications.show(PAUSED_RUN);
 
-    const behaviour = await handleNotification();
+    const behaviour = await runForegroundHandler();
 
     expect(behaviour).toEqual({
       shouldShowList: true,
@@ -75,6 +80,15 @@ describe('local notification', () => {
       shouldPlaySound: false,
       shouldSetBadge: false,
     });
+  });
+
+  it('drops a foreground notification that was cleared before its handler ran', async () => {
+    await notifications.show(PAUSED_RUN);
+    await notifications.clear();
+
+    const behaviour = await runForegroundHandler();
+
+    expect(behaviour.shouldShowList).toBe(false);
   });
 
   it('requests permission for alerts only', async () => {

@@ -6,11 +6,14 @@ import { i18n } from '@/shared/i18n/i18n';
 export const CHANNEL_ID = 'active-run';
 const NOTIFICATION_ID = 'active-run';
 
+// In the foreground the handler runs after a post has resolved, and so possibly after a dismissal.
+let isDismissed = false;
+
 /** Without a handler, a notification posted while the app is open is dropped. */
 export function registerHandler() {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowList: true,
+      shouldShowList: !isDismissed,
       shouldShowBanner: false,
       shouldPlaySound: false,
       shouldSetBadge: false,
@@ -37,6 +40,7 @@ export async function requestPermission() {
 export async function showNotification({ title, body }) {
   const { granted } = await Notifications.getPermissionsAsync();
   if (!granted) return;
+  isDismissed = false;
   await Notifications.scheduleNotificationAsync({
     // Reusing the identifier replaces the notification in place.
     identifier: NOTIFICATION_ID,
@@ -54,6 +58,7 @@ export async function showNotification({ title, body }) {
 }
 
 export function dismissNotification() {
+  isDismissed = true;
   return Notifications.dismissNotificationAsync(NOTIFICATION_ID);
 }
 

@@ -15,15 +15,23 @@ function spellDuration(durationSec) {
 
 function spellStepLength({ distanceM, durationSec }, units) {
   if (durationSec) return spellDuration(durationSec);
-  if (distanceM < METRES_PER_KM) return i18n.t('device.speech.metres', { count: distanceM });
-  const count = roundToDecimals(toDisplayDistance(distanceM, units), 1);
+  const isShort = distanceM < METRES_PER_KM;
+  if (isShort && units === 'km')
+    return i18n.t('device.speech.metres', { count: Math.round(distanceM) });
+  // As on screen, 400 m is 0.25 miles.
+  const count = roundToDecimals(toDisplayDistance(distanceM, units), isShort ? 2 : 1);
   return i18n.t(`device.speech.${units}`, { count });
 }
 
-function spellStepName({ kind, repeatIndex, repeatCount }) {
-  const step = i18n.t(`workout.steps.${kind}`);
-  if (!repeatCount || !isWorkStep({ kind })) return step;
-  return i18n.t('device.speech.repeat', { step, number: repeatIndex + 1, total: repeatCount });
+function spellStepName(step) {
+  const name = i18n.t(`workout.steps.${step.kind}`);
+  const isNumbered = step.repeatCount > 1 && isWorkStep(step);
+  if (!isNumbered) return name;
+  return i18n.t('device.speech.repeat', {
+    step: name,
+    number: step.repeatIndex + 1,
+    total: step.repeatCount,
+  });
 }
 
 function spellStepTarget({ speedKmh }, mode, units) {

@@ -4,11 +4,10 @@ const CLEARED_KEY = 'cleared';
 
 /** Keeps the active-run notification in step with the run, and asks for its permission. */
 export function createNotificationListener({ appState, notifications }) {
-  // Identifies what is showing. It starts unknown, since a killed process leaves its notification.
+  // Identifies what is showing, so that most ticks format and post nothing. Null when unknown.
   let contentKey = null;
 
   async function clearNotification() {
-    if (contentKey === CLEARED_KEY) return;
     contentKey = CLEARED_KEY;
     await notifications.clear();
   }

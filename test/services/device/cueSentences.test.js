@@ -24,6 +24,14 @@ describe('buildStepSentence', () => {
     expect(sentence).toBe(expected);
   });
 
+  it('gives a 400 m step as 0.25 miles when units is mi', () => {
+    const guidance = { step: { kind: 'fast', speedKmh: 12.07008, distanceM: 400 } };
+
+    const sentence = buildStepSentence('stepChange', { mode: 'treadmill', guidance }, 'mi');
+
+    expect(sentence).toBe('Fast. Set speed to 7.5, for 0.25 miles');
+  });
+
   it('states the actual remainingSec in a late countdown', () => {
     const guidance = { nextStep: { kind: 'walk', speedKmh: 5.5 }, remainingSec: 7 };
 
