@@ -18,18 +18,19 @@ export function createServices(platform) {
   const context = createServiceContext(platform);
   const plan = createPlanService(context);
   const recorder = createRecorder(context);
+  const backup = createBackupService(context, { plan, recorder });
   connectRunFeedback(context, { recorder });
 
   return {
     plan,
     recorder,
+    backup,
     profile: createProfileService(context),
     goal: createGoalService(context),
     history: createHistoryService(context),
     progress: createProgressService(context),
-    backup: createBackupService(context, { plan, recorder }),
     widget: createWidgetService(context, { plan }),
-    lifecycle: createLifecycleService(context, { plan, recorder }),
+    lifecycle: createLifecycleService(context, { plan, recorder, backup }),
     platform,
     getToday: context.getToday,
     showToast: context.showToast,

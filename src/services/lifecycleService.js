@@ -1,7 +1,7 @@
 import { addLocalDays, parseLocalDate } from '@/domain/calendar';
 
 /** Keeps the stored data current at launch, on returning to the foreground and at midnight. */
-export function createLifecycleService(context, { plan, recorder }) {
+export function createLifecycleService(context, { plan, recorder, backup }) {
   const { appState, clock, logger } = context.platform;
   let cancelMidnightTimeout = null;
   let unsubscribeFromAppState = null;
@@ -33,6 +33,7 @@ export function createLifecycleService(context, { plan, recorder }) {
     await enterForeground();
     unsubscribeFromAppState?.();
     unsubscribeFromAppState = appState.subscribe(handleAppStateChange);
+    await backup.eraseResidualData();
   }
 
   return { launchApp };
