@@ -48,6 +48,7 @@ export function createPreviewControls({
     setPermission,
     setLocationAccess: location.setAccess,
     setWriteFailure: database.setWriteFailure,
+    setBreakpoint: database.setBreakpoint,
     setGpsSimulation: gpsSimulator.setEnabled,
     getSpokenCues: () => speech.spokenTexts,
     getNotification: notifications.getVisible,

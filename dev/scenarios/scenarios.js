@@ -1,19 +1,33 @@
-import { addLocalDays, DAYS_PER_WEEK, getWeekStart, toLocalDate } from '@/domain/calendar';
+import {
+  addLocalDays,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  parseLocalDate,
+  toLocalDate,
+} from '@/domain/calendar';
 import { createFakePlatform, startProcess } from '@test/fakes/fakePlatform';
 
+import { addRunHistory } from './addRunHistory';
 import { simulateTraining } from './simulateTraining';
 
-const MARATHON_GOAL = { kind: 'race', raceDistanceM: 42195, targetTimeSec: 4 * 3600 };
+const MARATHON_RUNNER = {
+  body: { weightKg: 70, heightCm: 175, birthYear: 1990, sex: 'f' },
+  fitness: { longestRunMin: 40, runsPerWeek: 4, recent5kSec: 1620 },
+  goal: { kind: 'race', raceDistanceM: 42195, targetTimeSec: 4 * 3600 },
+};
+
+export function buildHistoryScenario({ weekCount, runCount }) {
+  return {
+    ...MARATHON_RUNNER,
+    weekCount,
+    addRuns: (app, dateRange) => addRunHistory(app, { ...dateRange, runCount }),
+  };
+}
 
 // Each entry maps today's date to the onboarding answers and the number of past weeks to simulate.
 const SCENARIOS = {
   'fresh-install': () => null,
-  'race-goal': () => ({
-    weekCount: 7,
-    body: { weightKg: 70, heightCm: 175, birthYear: 1990, sex: 'f' },
-    fitness: { longestRunMin: 40, runsPerWeek: 4, recent5kSec: 1620 },
-    goal: MARATHON_GOAL,
-  }),
+  'race-goal': () => ({ ...MARATHON_RUNNER, weekCount: 7 }),
   'weight-goal': (today) => ({
     weekCount: 6,
     body: { weightKg: 93.5, heightCm: 180, birthYear: 1984, sex: 'm' },
@@ -26,22 +40,32 @@ const SCENARIOS = {
     fitness: { longestRunMin: 2, runsPerWeek: 0, recent5kSec: null },
     goal: { kind: 'weight', targetLossKg: 4, targetDate: addLocalDays(today, 140) },
   }),
+  'long-history': () => buildHistoryScenario({ weekCount: 520, runCount: 2000 }),
 };
 
-/** Returns the database file of a runner who has used the real services up to timeMs. */
-export async function generateScenario(scenarioName, { sqlJs, timeMs }) {
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
+
+/** Returns the database file of a runner who has used the real services until timeMs. */
+export async function generateDatabase(scenario, { sqlJs, timeMs }) {
+  const { weekCount, addRuns = simulateTraining, ...answers } = scenario;
   const today = toLocalDate(timeMs);
-  const scenario = SCENARIOS[scenarioName](today);
-  if (!scenario) return undefined;
-  const { weekCount, ...answers } = scenario;
-  const startDate = weekCount
-    ? addLocalDays(getWeekStart(today), -weekCount * DAYS_PER_WEEK)
-    : today;
-  const platform = createFakePlatform({ sqlJs, timeMs: new Date(`${startDate}T00:00`).getTime() });
+  const startDate =
+    weekCount === 0 ? today : addLocalDays(getWeekStart(today), -weekCount * DAYS_PER_WEEK);
+  const platform = createFakePlatform({ sqlJs, timeMs: parseLocalDate(startDate).getTime() });
   const services = startProcess(platform);
+
   await services.profile.completeOnboarding({ units: 'km', ...answers });
-  await simulateTraining({ platform, services }, { startDate, endDate: today });
+  await addRuns({ platform, services }, { startDate, endDate: today });
   return platform.database.exportFile();
 }
 
-export const SCENARIO_NAMES = Object.keys(SCENARIOS);
+/** Returns the database file of a named scenario, or null for a fresh install. */
+export function generateScenario(scenarioName, { sqlJs, timeMs }) {
+  if (!SCENARIO_NAMES.includes(scenarioName)) {
+    throw new RangeError(
+      `scenario must be one of ${SCENARIO_NAMES.join(', ')}, received ${scenarioName}`,
+    );
+  }
+  const scenario = SCENARIOS[scenarioName](toLocalDate(timeMs));
+  return scenario && generateDatabase(scenario, { sqlJs, timeMs });
+}
