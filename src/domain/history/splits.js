@@ -1,4 +1,4 @@
-import { calculateSpeedKmh } from '@/domain/speed';
+import { calculatePaceSec, calculateSpeedKmh } from '@/domain/speed';
 import { getUnitLengthM } from '@/domain/units';
 
 import { interpolateElapsedSec } from './timeline';
@@ -27,4 +27,13 @@ export function calculateSplits(timeline, units) {
       isPartial: Math.round(totalDistanceM) < Math.round(endM),
     };
   });
+}
+
+/** Returns the whole splits with the best displayed pace, or none when the pace never varied. */
+export function findFastestSplits(splits, units) {
+  const getPaceSec = (split) => Math.round(calculatePaceSec(split.speedKmh, units));
+  const wholeSplits = splits.filter((split) => !split.isPartial);
+  const bestPaceSec = Math.min(...wholeSplits.map(getPaceSec));
+  const fastestSplits = wholeSplits.filter((split) => getPaceSec(split) === bestPaceSec);
+  return fastestSplits.length < wholeSplits.length ? fastestSplits : [];
 }

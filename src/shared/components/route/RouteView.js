@@ -1,7 +1,7 @@
 import calculateHaversineM from 'haversine-distance';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import MapIcon from 'lucide-react-native/icons/map';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,16 @@ import { Panel } from '../Panel';
 import { RoundIconButton } from '../RoundIconButton';
 import { RouteGrid } from './RouteGrid';
 
+// A redraw processes every point. Waiting for this much growth keeps the cost per fix constant.
+const REDRAW_GROWTH_RATIO = 0.01;
+
+function useThrottledRoute(route) {
+  const [drawnRoute, setDrawnRoute] = useState(route);
+  const changedPointCount = Math.abs(route.length - drawnRoute.length);
+  if (changedPointCount > drawnRoute.length * REDRAW_GROWTH_RATIO) setDrawnRoute(route);
+  return drawnRoute;
+}
+
 function useRouteDescription(route, isLive) {
   const { t } = useTranslation();
   const { units } = useProfile();
@@ -23,15 +33,10 @@ function useRouteDescription(route, isLive) {
   return t(isLive ? 'summary.route.live' : 'summary.route.finished', { distance });
 }
 
-/**
- * Shows `route` on the platform's map once that is ready, and otherwise on a grid. `style` must
- * give it a size. It is memoised, so that a live run's ticks do not redraw the route.
- */
-export const RouteView = memo(function RouteView({ route, isLive = false, style }) {
+const RoutePanel = memo(function RoutePanel({ route, isLive, style }) {
   const { t } = useTranslation();
   const { RouteMap } = useServices().platform;
   const description = useRouteDescription(route, isLive);
-  const polylines = useMemo(() => splitIntoPolylines(route), [route]);
   const [isMapReady, setIsMapReady] = useState(false);
   const [isGridPreferred, setIsGridPreferred] = useState(false);
 
@@ -41,7 +46,7 @@ export const RouteView = memo(function RouteView({ route, isLive = false, style 
         {/* The map stays mounted under the grid, because it only becomes ready once it has a size. */}
         {RouteMap && route.length > 0 && (
           <RouteMap
-            polylines={polylines}
+            polylines={splitIntoPolylines(route)}
             isLive={isLive}
             onReady={() => setIsMapReady(true)}
             style={styles.fill}
@@ -61,6 +66,12 @@ export const RouteView = memo(function RouteView({ route, isLive = false, style 
     </Panel>
   );
 });
+
+/** Shows `route` on the platform's map once that is ready, else on a grid. `style` sets its size. */
+export function RouteView({ route, isLive = false, style }) {
+  const throttledRoute = useThrottledRoute(route);
+  return <RoutePanel route={isLive ? throttledRoute : route} isLive={isLive} style={style} />;
+}
 
 const styles = StyleSheet.create({
   panel: { padding: 0 },

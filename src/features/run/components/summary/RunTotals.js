@@ -44,7 +44,7 @@ export function RunTotals({ run, children }) {
       </View>
       <MetricTiles
         metrics={[
-          { label: t('summary.totals.time'), value: formatDuration(run.durationSec) },
+          { label: t('summary.time'), value: formatDuration(run.durationSec) },
           { label: t('summary.totals.pace'), ...pace },
           { label: t('units.kcal'), value: formatCalories(run.kcal).value },
         ]}

@@ -54,7 +54,13 @@ export function SegmentsPanel({ run, segments }) {
   return (
     <ExpandablePanel
       title={t('summary.segments.title')}
-      header={<SummaryHeaderRow titles={columnTitles} columnStyle={styles.column} />}
+      header={
+        <SummaryHeaderRow
+          leadingTitle={t('summary.time')}
+          titles={columnTitles}
+          columnStyle={styles.column}
+        />
+      }
       rows={segments.map((segment) => (
         <SegmentRow key={segment.startSec} segment={segment} distanceScale={distanceScale} />
       ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { calculatePaceSec } from '@/domain/speed';
+import { findFastestSplits } from '@/domain/history/splits';
 import { AppText } from '@/shared/components/AppText';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
 import { useProfile } from '@/shared/hooks/useProfile';
@@ -46,12 +46,10 @@ export function SplitsPanel({ splits, color }) {
   const speedsKmh = splits.map((split) => split.speedKmh);
   const baselineKmh = Math.min(...speedsKmh) * BASELINE_SPEED_RATIO;
   const rangeKmh = Math.max(...speedsKmh) - baselineKmh;
-  const getPaceSec = (split) => Math.round(calculatePaceSec(split.speedKmh, units));
-  const fastestPaceSec = Math.min(...splits.filter((split) => !split.isPartial).map(getPaceSec));
+  const fastestSplits = findFastestSplits(splits, units);
 
   const rows = splits.map((split, splitIndex) => {
-    const isFastest = !split.isPartial && getPaceSec(split) === fastestPaceSec;
-    const backgroundColor = isFastest ? color : applyOpacity(color, 0.35);
+    const backgroundColor = fastestSplits.includes(split) ? color : applyOpacity(color, 0.4);
     return (
       <SplitRow
         key={splitIndex}

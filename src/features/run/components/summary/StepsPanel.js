@@ -11,7 +11,7 @@ import { formatStepLength } from '@/shared/utils/formatWorkout';
 import { ExpandablePanel } from './ExpandablePanel';
 import { SummaryHeaderRow, SummaryRow } from './SummaryRow';
 
-const COLLAPSED_ROW_COUNT = 11;
+const MAX_COLLAPSED_ROW_COUNT = 11;
 
 /** Formats a step as planned or as run. Both are measured in the planned dimension. */
 function formatEffort({ speedKmh, distanceM, durationSec }, { planned, isTreadmill, units }) {
@@ -70,6 +70,7 @@ export function StepsPanel({ stepResults, isTreadmill, color }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const paceUnit = t('summary.paceUnit', { unit: getUnitLabel('pace', units) });
+  const reachedStepCount = stepResults.findLastIndex((result) => result.actual !== null) + 1;
 
   return (
     <ExpandablePanel
@@ -84,7 +85,7 @@ export function StepsPanel({ stepResults, isTreadmill, color }) {
       rows={stepResults.map((result, stepIndex) => (
         <StepRow key={stepIndex} {...result} isTreadmill={isTreadmill} color={color} />
       ))}
-      collapsedRowCount={COLLAPSED_ROW_COUNT}
+      collapsedRowCount={Math.min(reachedStepCount, MAX_COLLAPSED_ROW_COUNT)}
     />
   );
 }

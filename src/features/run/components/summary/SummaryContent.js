@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { RouteView } from '@/shared/components/route/RouteView';
 import { colors, workoutColors } from '@/shared/theme/tokens';
 
-import { DeleteRunButton } from './DeleteRunButton';
 import { KeepSpeedsPanel } from './KeepSpeedsPanel';
 import { MatchedWorkoutPanel } from './MatchedWorkoutPanel';
 import { RecordsPanel } from './RecordsPanel';
@@ -13,16 +12,14 @@ import { SplitsPanel } from './SplitsPanel';
 import { StepsPanel } from './StepsPanel';
 import { TreadmillPanel } from './TreadmillPanel';
 
-export function SummaryContent({ summary, isNew, onDeleted }) {
+export function SummaryContent({ summary, isNew, headingAction }) {
   const { run, workout, records, speedChanges, route, splits, stepResults, segments } = summary;
   const isTreadmill = run.mode === 'treadmill';
   const color = workout ? workoutColors[workout.type] : colors.brand;
 
   return (
     <>
-      <RunTotals run={run}>
-        <DeleteRunButton run={run} onDeleted={onDeleted} />
-      </RunTotals>
+      <RunTotals run={run}>{headingAction}</RunTotals>
       {workout && <MatchedWorkoutPanel run={run} workout={workout} color={color} />}
       {records.length > 0 && <RecordsPanel records={records} isNew={isNew} />}
       {speedChanges.length > 0 && (

@@ -12,10 +12,13 @@ export function SummaryRow({ label, children }) {
   );
 }
 
-/** Titles the trailing columns. Screen readers skip it, because each row names its values. */
-export function SummaryHeaderRow({ titles, columnStyle }) {
+/** Titles the columns. Screen readers skip it, because each row names its values. */
+export function SummaryHeaderRow({ leadingTitle, titles, columnStyle }) {
   return (
     <View aria-hidden style={styles.row}>
+      <AppText variant="caption" style={styles.leadingTitle}>
+        {leadingTitle}
+      </AppText>
       {titles.map((title) => (
         <AppText key={title} variant="caption" align="right" style={columnStyle}>
           {title}
@@ -26,5 +29,6 @@ export function SummaryHeaderRow({ titles, columnStyle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.small },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  leadingTitle: { flex: 1 },
 });

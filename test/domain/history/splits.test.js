@@ -1,0 +1,79 @@
+import { calculateSplits, findFastestSplits } from '@/domain/history/splits';
+import { buildTimeline } from '@test/helpers/buildTimeline';
+
+describe('calculateSplits', () => {
+  it('interpolates the end of a split that spans a speed change', () => {
+    const timeline = buildTimeline([180, 500], [630, 2000]);
+
+    const splits = calculateSplits(timeline, 'km');
+
+    expect(splits.map((split) => split.endSec)).toEqual([330, 630]);
+  });
+
+  it('ends with the remainder as a partial split', () => {
+    const timeline = buildTimeline([360, 1000], [480, 1400]);
+
+    const splits = calculateSplits(timeline, 'km');
+
+    expect(splits.at(-1)).toEqual({ distanceM: 400, endSec: 480, speedKmh: 12, isPartial: true });
+  });
+
+  it('counts a standstill in the split that contains it', () => {
+    const timeline = buildTimeline([150, 500], [210, 500], [360, 1000]);
+
+    const [split] = calculateSplits(timeline, 'km');
+
+    expect(split.speedKmh).toBe(10);
+  });
+
+  it.each([
+    [600, 'km', [true]],
+    [1999.4, 'km', [false, true]],
+    [1999.6, 'km', [false, false]],
+    [2009, 'km', [false, false]],
+    [2010, 'km', [false, false, true]],
+    [1609, 'mi', [false]],
+    [3500, 'mi', [false, false, true]],
+  ])('splits %d m in %s into isPartial %j', (distanceM, units, expected) => {
+    const splits = calculateSplits(buildTimeline([900, distanceM]), units);
+
+    expect(splits.map((split) => split.isPartial)).toEqual(expected);
+  });
+});
+
+describe('findFastestSplits', () => {
+  it.each([
+    [
+      'the fastest whole split',
+      [
+        [360, 1000],
+        [660, 2000],
+      ],
+      [660],
+    ],
+    [
+      'splits that tie',
+      [
+        [300, 1000],
+        [660, 2000],
+        [960, 3000],
+      ],
+      [300, 960],
+    ],
+    ['nothing at an even pace', [[720, 2000]], []],
+    [
+      'nothing when only the partial split is faster',
+      [
+        [720, 2000],
+        [740, 2100],
+      ],
+      [],
+    ],
+  ])('returns %s', (_, pairs, expectedEndsSec) => {
+    const splits = calculateSplits(buildTimeline(...pairs), 'km');
+
+    const fastestSplits = findFastestSplits(splits, 'km');
+
+    expect(fastestSplits.map((split) => split.endSec)).toEqual(expectedEndsSec);
+  });
+});
