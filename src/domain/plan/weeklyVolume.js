@@ -51,13 +51,9 @@ export function calculateNextVolume(previousWeek) {
     : volume;
 }
 
-/**
- * Returns the distance that the taper and the recovery week are shares of. A last full week that
- * was mostly skipped lowers it, so that the taper is never a jump in distance.
- */
-export function getPreTaperDistanceM(previousWeek) {
-  if (['taper', 'race'].includes(previousWeek.phase)) return previousWeek.basisDistanceM;
-  return Math.min(previousWeek.fullDistanceM, calculateNextVolume(previousWeek).distanceM);
+/** Returns the distance that the taper and the recovery week are shares of. */
+export function getPreTaperDistanceM({ phase, basisDistanceM, fullDistanceM }) {
+  return ['taper', 'race'].includes(phase) ? basisDistanceM : fullDistanceM;
 }
 
 export function canKeepLastWeekDistance(week) {

@@ -1,4 +1,5 @@
 import { findNonAtomicStatements } from '@test/helpers/databaseInspection';
+import { WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
 import { listWorkoutValues } from '@test/helpers/planBuilders';
 import {
   closeWeeksAt,
@@ -118,5 +119,35 @@ describe('an elapsed week closes', () => {
     await app.platform.clock.advance(MS_PER_HOUR);
 
     expect(selectWeeks(app)[0].state).toBe('closed');
+  });
+});
+
+describe('a change in Settings', () => {
+  it.each([
+    ['2027-03-21T07:00', ['easy', 'interval', 'long']],
+    ['2027-03-22T07:00', ['easy', 'walkrun', 'easy']],
+  ])('to a weight goal gives the week of %s the types %j', async (localTime, expectedTypes) => {
+    const app = await launchTwentyKmPlan();
+    await app.services.goal.changeGoal(WEIGHT_GOAL);
+
+    await closeWeeksAt(app, localTime);
+
+    expect(listWorkoutValues(await app.services.plan.getCurrentWeek(), 'type')).toEqual(
+      expectedTypes,
+    );
+  });
+
+  it.each([
+    ['2027-03-21T07:00', [0, 3, 6]],
+    ['2027-03-22T07:00', [2, 5]],
+  ])('to two run days gives the week of %s the days %j', async (localTime, expectedDays) => {
+    const app = await launchTwentyKmPlan();
+    await app.services.profile.updatePreferences({ runDays: [2, 5] });
+
+    await closeWeeksAt(app, localTime);
+
+    expect(listWorkoutValues(await app.services.plan.getCurrentWeek(), 'day')).toEqual(
+      expectedDays,
+    );
   });
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -15,6 +15,8 @@ const DRAG_RATIOS = { enabled: 0.4, disabled: 0.1 };
 export function SwipeArea({ onSwipeLeft, onSwipeRight, children }) {
   const isMotionReduced = useReducedMotion();
   const [translateX] = useState(() => new Animated.Value(0));
+  // Keys the content: remounting it cancels the press on the control where the drag began.
+  const [dragCount, setDragCount] = useState(0);
   const getSwipeHandler = (translationX) => (translationX < 0 ? onSwipeLeft : onSwipeRight);
 
   function handleUpdate({ translationX }) {
@@ -24,6 +26,7 @@ export function SwipeArea({ onSwipeLeft, onSwipeRight, children }) {
   }
 
   function handleEnd({ translationX }, isCompleted) {
+    setDragCount((count) => count + 1);
     const handleSwipe = getSwipeHandler(translationX);
     if (isCompleted && handleSwipe && Math.abs(translationX) >= MIN_SWIPE_PX) {
       handleSwipe();
@@ -45,7 +48,7 @@ export function SwipeArea({ onSwipeLeft, onSwipeRight, children }) {
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View style={styles.area}>
         <Animated.View style={[styles.content, { transform: [{ translateX }] }]}>
-          {children}
+          <Fragment key={dragCount}>{children}</Fragment>
         </Animated.View>
       </View>
     </GestureDetector>

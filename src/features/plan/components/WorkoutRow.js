@@ -44,11 +44,11 @@ export function WorkoutRow({ workout }) {
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
     >
       {statusTag ? (
-        <View style={styles.status}>
-          <Tag {...statusTag} />
-        </View>
+        <Tag {...statusTag} style={[styles.corner, styles.tag]} />
       ) : (
-        <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+        <View style={styles.corner}>
+          <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+        </View>
       )}
     </IconRowPanel>
   );
@@ -56,5 +56,6 @@ export function WorkoutRow({ workout }) {
 
 const styles = StyleSheet.create({
   // Beside the short weekday, so that the title and the metrics keep the row's whole width.
-  status: { position: 'absolute', top: space.small, right: space.small },
+  corner: { position: 'absolute', top: space.stack, right: space.stack },
+  tag: { paddingHorizontal: space.small, paddingVertical: 1 },
 });

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+
+import { setLocalTime } from '@test/helpers/planScenarios';
+import { renderPlanTab } from '@test/helpers/renderPlanTab';
+import { pressButton } from '@test/helpers/userActions';
+
+async function renderIntervalWorkout(options) {
+  const app = await renderPlanTab(options);
+  await pressButton(/Intervals/);
+  return app;
+}
+
+describe('Workout Detail', () => {
+  it('lists the steps, with the repeated block once', async () => {
+    await renderIntervalWorkout();
+
+    const stepTexts = screen.getAllByText(/^(Warm-up|6 × 400 m|Fast|Recover|Cool-down)$/);
+
+    expect(stepTexts.map((text) => text.props.children)).toEqual([
+      'Warm-up',
+      '6 × 400 m',
+      'Fast',
+      'Recover',
+      'Cool-down',
+    ]);
+  });
+
+  it.each([
+    'Distance: 6.0 km',
+    'Time: 44 min',
+    'kcal: 461',
+    'Speed profile: 13 steps between 6.0 and 9.8 km/h',
+  ])('shows "%s"', async (label) => {
+    await renderIntervalWorkout();
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it('offers neither Start nor Move for a missed workout', async () => {
+    await renderPlanTab({ arrange: (app) => setLocalTime(app, '2027-03-22T07:00') });
+    await pressButton('Previous week');
+
+    await pressButton(/Intervals/);
+
+    expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
+  });
+
+  it('says so when a rebuild has removed the workout', async () => {
+    const app = await renderIntervalWorkout();
+    setLocalTime(app, '2027-03-21T07:00');
+
+    await app.act(app.services.plan.restartVolume);
+
+    expect(screen.getByRole('heading', { name: 'Your plan has changed' })).toBeOnTheScreen();
+  });
+});
+
+describe('the Move sheet', () => {
+  it('moves the workout to a rest day', async () => {
+    await renderIntervalWorkout();
+    await pressButton('Move');
+
+    await pressButton('Wednesday, Rest day');
+
+    expect(screen.getByText('Wednesday 17 March')).toBeOnTheScreen();
+  });
+
+  it('swaps two workouts on the Plan tab', async () => {
+    await renderIntervalWorkout();
+    await pressButton('Move');
+
+    await pressButton('Today, Swap with Easy run');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /^Thursday, Easy run/ })).toBeOnTheScreen();
+  });
+
+  it('reports a failed save', async () => {
+    const { platform } = await renderIntervalWorkout();
+    await pressButton('Move');
+    platform.database.setWriteFailure(true);
+
+    await pressButton('Wednesday, Rest day');
+
+    expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  });
+});
