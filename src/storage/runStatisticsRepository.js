@@ -30,14 +30,6 @@ export async function hasFinishedRun(connection) {
   return row !== null;
 }
 
-export function selectRunsOnDate(connection, localDate) {
-  return connection.getAllAsync(
-    `SELECT id, distanceM, durationSec, plannedWorkoutId
-     FROM Run WHERE state = 'finished' AND localDate = ? ORDER BY startedAt`,
-    [localDate],
-  );
-}
-
 /**
  * Returns the runs that count for a race prediction, oldest first. A 5K test has the distanceM and
  * durationSec of its fastest 5,000 m, because its warm-up and cool-down would hide the result.
@@ -48,7 +40,7 @@ export function selectQualifyingRuns(connection, { fromDate, toDate }) {
     `WITH Effort AS (
        SELECT id, localDate, startedAt, workoutType,
          ROUND(COALESCE(BestEffort.distanceM, Run.distanceM)) AS distanceM,
-         ROUND(COALESCE(BestEffort.durationSec, Run.durationSec)) AS durationSec
+         COALESCE(BestEffort.durationSec, Run.durationSec) AS durationSec
        FROM Run LEFT JOIN BestEffort
          ON workoutType = 'test5k' AND runId = id AND BestEffort.distanceM = ?
        WHERE state = 'finished' AND localDate BETWEEN ? AND ?
@@ -76,9 +68,9 @@ export function selectQualifyingRuns(connection, { fromDate, toDate }) {
  */
 export function selectGoalEffort(connection, { raceDistanceM, targetTimeSec, startDate }) {
   return connection.getFirstAsync(
-    `SELECT runId, localDate, ROUND(BestEffort.durationSec) AS durationSec
+    `SELECT runId, localDate, BestEffort.durationSec
      FROM BestEffort JOIN Run ON id = runId
-     WHERE BestEffort.distanceM = ? AND ROUND(BestEffort.durationSec) < ? AND localDate >= ?
+     WHERE BestEffort.distanceM = ? AND BestEffort.durationSec < ? AND localDate >= ?
      ORDER BY BestEffort.durationSec LIMIT 1`,
     [raceDistanceM, targetTimeSec, startDate],
   );

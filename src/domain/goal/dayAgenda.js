@@ -22,8 +22,8 @@ function findNextEvent({ goal, plannedWorkouts, today }) {
 }
 
 /**
- * Chooses what Home leads with. `workouts` are the current week's, and todayRuns are today's
- * finished runs, both in chronological order. The result is one of:
+ * Chooses Home's first panel from the current `week` and its finished runs, which are in
+ * chronological order. The result is one of:
  *
  * - `{ kind: 'race' }`
  * - `{ kind: 'raceDone', run }`
@@ -31,7 +31,8 @@ function findNextEvent({ goal, plannedWorkouts, today }) {
  * - `{ kind: 'done', workout, run, nextEvent }`, where `workout` is null for a rest day's run
  * - `{ kind: 'rest', nextEvent }`
  */
-export function getDayAgenda({ goal, workouts, todayRuns, today }) {
+export function getDayAgenda({ goal, week: { workouts }, weekRuns, today }) {
+  const todayRuns = weekRuns.filter(({ localDate }) => localDate === today);
   if (isRaceDay(goal, today)) return getRaceDayAgenda(goal, todayRuns);
 
   const plannedWorkouts = workouts.filter(({ state }) => state === 'planned');

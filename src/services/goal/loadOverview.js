@@ -1,8 +1,11 @@
+import { getWeekRange } from '@/domain/calendar';
 import { getDayAgenda } from '@/domain/goal/dayAgenda';
+import { summariseWeekDays } from '@/domain/goal/weekDays';
 import { selectCurrentGoal } from '@/storage/goalRepository';
+import { selectRunsToMatch } from '@/storage/planRunRepository';
 import { selectCurrentWeek } from '@/storage/planWeekRepository';
 import { selectProfile } from '@/storage/profileRepository';
-import { hasFinishedRun, selectRunsOnDate } from '@/storage/runStatisticsRepository';
+import { hasFinishedRun } from '@/storage/runStatisticsRepository';
 
 import { loadCalorieGauges } from './loadCalorieGauges';
 import { loadGoalProgress } from './loadGoalProgress';
@@ -12,12 +15,13 @@ export async function loadOverview(connection, today) {
   const profile = await selectProfile(connection);
   const goal = await selectCurrentGoal(connection);
   const week = await selectCurrentWeek(connection);
-  const todayRuns = await selectRunsOnDate(connection, today);
+  const weekRuns = await selectRunsToMatch(connection, getWeekRange(week.weekStart));
   return {
     today,
     goal,
     week,
-    agenda: getDayAgenda({ goal, workouts: week.workouts, todayRuns, today }),
+    weekDays: summariseWeekDays({ goal, week, weekRuns, today }),
+    agenda: getDayAgenda({ goal, week, weekRuns, today }),
     hasRuns: await hasFinishedRun(connection),
     calorieGauges: await loadCalorieGauges(connection, { week, profile, today }),
     goalProgress: await loadGoalProgress(connection, { goal, week, profile, today }),

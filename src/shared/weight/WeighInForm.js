@@ -9,8 +9,8 @@ import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { useToday } from '@/shared/hooks/useToday';
-import { formatWeight, getUnitLabel } from '@/shared/utils/formatQuantity';
 import { parseWeightKg, toWeightText } from '@/shared/profileForms/weightText';
+import { formatWeight, getUnitLabel } from '@/shared/utils/formatQuantity';
 import { createWeightRule } from '@/shared/utils/validateInput';
 
 import { RecentWeighIns } from './RecentWeighIns';

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { isRaceDay } from '@/domain/goal/raceGoal';
 import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { PageTitle } from '@/shared/components/PageTitle';
-import { Panel } from '@/shared/components/Panel';
-import { WeekReason } from '@/shared/components/plan/WeekReason';
 import { PlaceholderPanel } from '@/shared/components/PlaceholderPanel';
 import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
@@ -15,13 +13,14 @@ import { DayAgenda } from '../components/agenda/DayAgenda';
 import { CaloriesPanel } from '../components/calories/CaloriesPanel';
 import { NewRunButton } from '../components/NewRunButton';
 import { RaceGoal } from '../components/raceGoal/RaceGoal';
+import { ShorterWeekPanel } from '../components/week/ShorterWeekPanel';
 import { WeekPanel } from '../components/week/WeekPanel';
 import { WeightGoal } from '../components/weightGoal/WeightGoal';
 import { useOverview } from '../hooks/useOverview';
 
 function HomeContent({ overview }) {
   const { t } = useTranslation();
-  const { today, goal, week, agenda, hasRuns, calorieGauges, goalProgress } = overview;
+  const { today, goal, week, weekDays, agenda, hasRuns, calorieGauges, goalProgress } = overview;
   const Goal = goal.kind === 'weight' ? WeightGoal : RaceGoal;
   return (
     <>
@@ -32,11 +31,7 @@ function HomeContent({ overview }) {
         <NewRunButton />
       </PageTitle>
       <DayAgenda agenda={agenda} goal={goal} />
-      {canKeepLastWeekDistance(week) && (
-        <Panel>
-          <WeekReason week={week} />
-        </Panel>
-      )}
+      {canKeepLastWeekDistance(week) && <ShorterWeekPanel week={week} />}
       {!hasRuns && (
         <PlaceholderPanel
           icon={Footprints}
@@ -46,7 +41,7 @@ function HomeContent({ overview }) {
       )}
       <CaloriesPanel gauges={calorieGauges} isRaceDay={isRaceDay(goal, today)} />
       <Goal goal={goal} progress={goalProgress} />
-      <WeekPanel week={week} goal={goal} />
+      <WeekPanel week={week} days={weekDays} />
     </>
   );
 }

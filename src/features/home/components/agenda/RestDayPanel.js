@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 
 import { PanelHeader } from '../PanelHeader';
@@ -8,11 +10,18 @@ import { PanelSection, SectionedPanel } from '../SectionedPanel';
 
 export function RestDayPanel({ children }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <SectionedPanel>
       <PanelSection>
         <PanelHeader icon={Moon} label={t('home.today')} title={t('home.restDay.title')} />
         <AppText variant="note">{t('home.restDay.description')}</AppText>
+        <ActionButton
+          variant="outlined"
+          size="minimum"
+          label={t('home.restDay.freeRun')}
+          onPress={() => navigation.navigate('RunSetup')}
+        />
       </PanelSection>
       {children}
     </SectionedPanel>

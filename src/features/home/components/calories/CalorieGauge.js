@@ -14,6 +14,8 @@ const CENTRE = VIEW_BOX_SIZE / 2;
 const RADIUS = CENTRE - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const MAX_RING_SIZE = 92;
+// Five digits need a smaller font to fit the ring on a 320-point screen.
+const MIN_COMPACT_KCAL = 10000;
 
 function Arc({ color, gapLength }) {
   return (
@@ -74,7 +76,11 @@ export function CalorieGauge({ label, color, burnedKcal, targetKcal, noTargetLab
         <Ring ratio={hasTarget ? burnedKcal / targetKcal : Math.sign(burnedKcal)} color={color} />
         {/* The ring does not grow with the system text size, so its figures must not either. */}
         <View style={styles.figures}>
-          <AppText variant="monoStrong" allowFontScaling={false} style={styles.burned}>
+          <AppText
+            variant="monoStrong"
+            allowFontScaling={false}
+            style={[styles.burned, burnedKcal >= MIN_COMPACT_KCAL && styles.compactBurned]}
+          >
             {texts.burned}
           </AppText>
           <AppText variant="monoSmall" allowFontScaling={false} style={styles.target}>
@@ -94,5 +100,6 @@ const styles = StyleSheet.create({
   ring: { width: '100%', maxWidth: MAX_RING_SIZE, aspectRatio: 1 },
   figures: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   burned: { fontSize: 17, letterSpacing: -1 },
+  compactBurned: { fontSize: 14 },
   target: { color: colors.textSecondary, letterSpacing: -0.5 },
 });

@@ -34,5 +34,5 @@ export function CaloriesPanel({ gauges, isRaceDay }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.tiny },
+  row: { flexDirection: 'row', gap: space.small },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
-import { MetricTiles } from '@/shared/components/MetricTiles';
 import { BottomSheet } from '@/shared/components/sheet/BottomSheet';
 import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useProfile } from '@/shared/hooks/useProfile';
@@ -14,6 +13,7 @@ import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatDuration, formatRunDistance } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatWorkout';
 
+import { FigureRow } from '../FigureRow';
 import { RowChevron } from '../RowChevron';
 
 /** Explains `prediction` and links to its source: a run, or the form with the entered 5K time. */
@@ -32,8 +32,9 @@ export function PredictionSheet({ prediction: { halfSec, fullSec, source }, isOp
   return (
     <BottomSheet isOpen={isOpen} title={t('home.prediction.sheet.title')} onClose={onClose}>
       <SheetBody>
-        <MetricTiles
-          metrics={[
+        <FigureRow
+          variant="figure"
+          figures={[
             { label: t('workout.races.half'), value: formatDuration(halfSec) },
             { label: t('workout.races.full'), value: formatDuration(fullSec) },
           ]}
@@ -53,8 +54,8 @@ export function PredictionSheet({ prediction: { halfSec, fullSec, source }, isOp
         >
           <RowChevron />
         </IconRowPanel>
-        <AppText>{t('home.prediction.sheet.method')}</AppText>
-        <AppText>{t('home.prediction.sheet.marathonCaveat')}</AppText>
+        <AppText variant="note">{t('home.prediction.sheet.method')}</AppText>
+        <AppText variant="note">{t('home.prediction.sheet.marathonCaveat')}</AppText>
       </SheetBody>
     </BottomSheet>
   );

@@ -7,7 +7,6 @@ import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { AppText } from '@/shared/components/AppText';
 import { GoalGapTag } from '@/shared/components/GoalGapTag';
 import { LabelRow } from '@/shared/components/LabelRow';
-import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, space } from '@/shared/theme/tokens';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
@@ -19,51 +18,14 @@ import { PredictionSheet } from './PredictionSheet';
 
 const INFO_ICON_SIZE = 16;
 
-function isHalfMarathon(goal) {
-  return goal.raceDistanceM === RACE_DISTANCES_M.half;
-}
-
-/** The goal race's predictedSec beside its target time. predictedSec is null without a run. */
-function PredictedTime({ goal, predictedSec }) {
-  const { t } = useTranslation();
-  const hasPrediction = predictedSec !== null;
-  const label = isHalfMarathon(goal)
-    ? t('home.prediction.halfLabel')
-    : t('home.prediction.fullLabel');
-  return (
-    <>
-      <LabelRow label={label}>
-        {hasPrediction && <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />}
-      </LabelRow>
-      <View style={styles.times}>
-        <AppText variant="figureLarge" color={hasPrediction ? undefined : colors.textLabel}>
-          {hasPrediction ? formatDuration(predictedSec) : t('home.prediction.unknownTime')}
-        </AppText>
-        <AppText variant="mono">
-          {t('home.prediction.goalTime', { time: formatDuration(goal.targetTimeSec) })}
-        </AppText>
-      </View>
-    </>
-  );
-}
-
-export function PredictionPrompt({ goal }) {
-  const { t } = useTranslation();
-  const { units } = useProfile();
-  return (
-    <PanelSection style={styles.section}>
-      <PredictedTime goal={goal} predictedSec={null} />
-      <AppText variant="note">{t(`home.prediction.prompt.${units}`)}</AppText>
-    </PanelSection>
-  );
-}
-
 export function PredictionSummary({ goal, prediction }) {
   const { t } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { halfSec, fullSec, source } = prediction;
-  const otherRaceText = isHalfMarathon(goal)
+  const isHalfGoal = goal.raceDistanceM === RACE_DISTANCES_M.half;
+  const predictedSec = isHalfGoal ? halfSec : fullSec;
+  const otherRaceText = isHalfGoal
     ? t('home.prediction.fullTime', { time: formatDuration(fullSec) })
     : t('home.prediction.halfTime', { time: formatDuration(halfSec) });
   const sourceText = t(`home.prediction.from.${source.kind}`, {
@@ -77,7 +39,17 @@ export function PredictionSummary({ goal, prediction }) {
         onPress={() => setIsSheetOpen(true)}
         style={styles.section}
       >
-        <PredictedTime goal={goal} predictedSec={isHalfMarathon(goal) ? halfSec : fullSec} />
+        <LabelRow
+          label={isHalfGoal ? t('home.prediction.halfLabel') : t('home.prediction.fullLabel')}
+        >
+          <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />
+        </LabelRow>
+        <View style={styles.times}>
+          <AppText variant="figureLarge">{formatDuration(predictedSec)}</AppText>
+          <AppText variant="mono">
+            {t('home.prediction.goalTime', { time: formatDuration(goal.targetTimeSec) })}
+          </AppText>
+        </View>
         <View style={styles.source}>
           <AppText variant="note" style={styles.sourceText}>
             {joinWithDots([otherRaceText, sourceText])}

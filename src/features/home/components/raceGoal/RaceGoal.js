@@ -12,7 +12,8 @@ import { formatDuration } from '@/shared/utils/formatQuantity';
 import { FooterRow } from '../FooterRow';
 import { GoalOutcomePanel } from '../GoalOutcomePanel';
 import { SectionedPanel } from '../SectionedPanel';
-import { PredictionPrompt, PredictionSummary } from './PredictionSummary';
+import { PredictionPrompt } from './PredictionPrompt';
+import { PredictionSummary } from './PredictionSummary';
 
 function RaceOutcome({ goal, goalEffort, daysToRace }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ function RaceCountdown({ raceDate, daysToRace }) {
       icon={Flag}
       color={colors.brand}
       title={t('home.raceGoal.countdown', { count: daysToRace })}
-      description={`${formatDate(raceDate, 'weekday')} ${formatDayAndMonth(raceDate, today)}`}
+      description={`${formatDate(raceDate, 'shortWeekday')} ${formatDayAndMonth(raceDate, today)}`}
     />
   );
 }

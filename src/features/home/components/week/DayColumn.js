@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
-import { sumTargetDistanceM } from '@/domain/plan/planDistance';
 import { AppText } from '@/shared/components/AppText';
 import { workoutIcons } from '@/shared/components/workout/workoutIcons';
 import { useProfile } from '@/shared/hooks/useProfile';
@@ -13,42 +12,46 @@ import { formatDistance } from '@/shared/utils/formatQuantity';
 
 const ICON_SIZE = 17;
 
-function IconTile({ icon: Icon, color, isFilled = false }) {
+function IconTile({ icon: Icon, color, isFilled = false, style }) {
   const backgroundColor = isFilled ? color : applyOpacity(color, 0.12);
   return (
-    <View style={[styles.tile, { borderColor: color, backgroundColor }]}>
+    <View style={[styles.tile, { borderColor: color, backgroundColor }, style]}>
       <Icon color={isFilled ? colors.onAccent : color} size={ICON_SIZE} />
     </View>
   );
 }
 
-function DayTile({ workouts, isRaceDay }) {
-  if (isRaceDay) return <IconTile icon={Flag} color={colors.brand} isFilled />;
-  if (workouts.length === 0) return <View style={styles.tile} />;
-
-  const undoneWorkout = workouts.find((workout) => workout.state !== 'done');
-  return undoneWorkout ? (
-    <IconTile icon={workoutIcons[undoneWorkout.type]} color={workoutColors[undoneWorkout.type]} />
-  ) : (
-    <IconTile icon={Check} color={workoutColors[workouts[0].type]} isFilled />
-  );
+function DayTile({ day: { state, workoutType } }) {
+  const icon = workoutIcons[workoutType];
+  const color = workoutColors[workoutType] ?? colors.textSecondary;
+  if (state === 'race') return <IconTile icon={Flag} color={colors.brand} isFilled />;
+  if (state === 'done') return <IconTile icon={Check} color={color} isFilled />;
+  if (state === 'planned') return <IconTile icon={icon} color={color} />;
+  if (state === 'rest') return <View style={styles.tile} />;
+  return <IconTile icon={icon} color={colors.textLabel} style={styles.skippedTile} />;
 }
 
-export function DayColumn({ localDate, workouts, isRaceDay }) {
+/** `day` is an element of summariseWeekDays' result. */
+export function DayColumn({ day }) {
   const { units } = useProfile();
-  const isToday = useToday() === localDate;
+  const isToday = useToday() === day.localDate;
   return (
     <View style={styles.column}>
       <View style={[styles.weekday, isToday && styles.today]}>
         <AppText variant="caption" color={isToday ? colors.onAccent : colors.textLabel}>
-          {formatDate(localDate, 'weekdayInitial')}
+          {formatDate(day.localDate, 'weekdayInitial')}
         </AppText>
       </View>
-      <DayTile workouts={workouts} isRaceDay={isRaceDay} />
-      {workouts.length > 0 && (
+      <DayTile day={day} />
+      {day.state !== 'rest' && (
         // Seven distances fit a 320-point screen only at their base size.
-        <AppText variant="monoSmall" color={colors.textSecondary} allowFontScaling={false}>
-          {formatDistance(sumTargetDistanceM(workouts), units).value}
+        <AppText
+          variant="monoSmall"
+          color={day.state === 'done' ? colors.textPrimary : colors.textLabel}
+          allowFontScaling={false}
+          style={styles.distance}
+        >
+          {formatDistance(day.distanceM, units).value}
         </AppText>
       )}
     </View>
@@ -69,4 +72,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surfaceVariant,
     backgroundColor: colors.surfaceVariant,
   },
+  skippedTile: { borderStyle: 'dashed', backgroundColor: colors.surface },
+  distance: { letterSpacing: -0.7 },
 });

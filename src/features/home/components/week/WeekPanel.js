@@ -2,39 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
-import { isRaceDay } from '@/domain/goal/raceGoal';
 import { AppText } from '@/shared/components/AppText';
 import { LabelRow } from '@/shared/components/LabelRow';
 import { Panel } from '@/shared/components/Panel';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { colors, fontFamilies } from '@/shared/theme/tokens';
-import { formatWeekday } from '@/shared/utils/formatDate';
+import { colors, fontFamilies, space } from '@/shared/theme/tokens';
+import { formatDate } from '@/shared/utils/formatDate';
 import { formatDistance } from '@/shared/utils/formatQuantity';
 
 import { DayColumn } from './DayColumn';
 
-/** One button for the whole week, because a single day is too narrow for a thumb. */
-export function WeekPanel({ week, goal }) {
+/** One button for the whole week, because a single day is too narrow for a touch target. */
+export function WeekPanel({ week, days }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { units } = useProfile();
   const actual = formatDistance(week.actualDistanceM, units).value;
   const planned = formatDistance(week.plannedDistanceM, units).text;
-  const localDates = Array.from({ length: DAYS_PER_WEEK }, (_, day) =>
-    addLocalDays(week.weekStart, day),
-  );
-  const workoutSummaries = week.workouts.map(({ day, type, targetDistanceM, state }) =>
-    t(state === 'done' ? 'home.week.doneWorkoutSummary' : 'home.week.workoutSummary', {
-      weekday: formatWeekday(day, 'weekday'),
-      workout: t(`workout.types.${type}`),
-      distance: formatDistance(targetDistanceM, units).text,
-    }),
-  );
 
+  function describeDay({ localDate, state, workoutType, distanceM }) {
+    return t(`home.week.daySummaries.${state}`, {
+      weekday: formatDate(localDate, 'weekday'),
+      workout: workoutType ? t(`workout.types.${workoutType}`) : t('workout.freeRun'),
+      distance: formatDistance(distanceM, units).text,
+    });
+  }
+
+  const dayTexts = days.filter((day) => day.state !== 'rest').map(describeDay);
   return (
     <Panel
-      aria-label={[t('home.week.summary', { actual, planned }), ...workoutSummaries].join(' ')}
+      aria-label={[t('home.week.summary', { actual, planned }), ...dayTexts].join(' ')}
       accessibilityHint={t('home.week.planHint')}
       onPress={() => navigation.navigate('Plan')}
     >
@@ -47,13 +44,8 @@ export function WeekPanel({ week, goal }) {
         </AppText>
       </LabelRow>
       <View style={styles.days}>
-        {localDates.map((localDate) => (
-          <DayColumn
-            key={localDate}
-            localDate={localDate}
-            workouts={week.workouts.filter((workout) => workout.localDate === localDate)}
-            isRaceDay={isRaceDay(goal, localDate)}
-          />
+        {days.map((day) => (
+          <DayColumn key={day.localDate} day={day} />
         ))}
       </View>
     </Panel>
@@ -62,5 +54,5 @@ export function WeekPanel({ week, goal }) {
 
 const styles = StyleSheet.create({
   actualDistance: { fontFamily: fontFamilies.monoBold, color: colors.textPrimary },
-  days: { flexDirection: 'row', gap: 5 },
+  days: { flexDirection: 'row', gap: space.tiny },
 });

@@ -45,7 +45,7 @@ export function TargetDateForm({ goal, progress: { remainingLossKg, projectedDat
       <DateField
         control={control}
         name="targetDate"
-        label={t('home.newDate.label')}
+        label={t('home.weightGoal.targetDate')}
         minimumDate={parseLocalDate(earliestDate)}
         validate={(date) =>
           validateTargetDate({

@@ -1,39 +1,40 @@
-import Weight from 'lucide-react-native/icons/weight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getTargetWeightKg } from '@/domain/goal/weightGoal';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { AppText } from '@/shared/components/AppText';
+import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { colors } from '@/shared/theme/tokens';
 import { formatWeight } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
 import { WeighInSheet } from '@/shared/weight/WeighInSheet';
 
-import { FooterRow } from '../FooterRow';
+import { PanelSection } from '../SectionedPanel';
 
 export function WeighInRow({ goal }) {
   const { t } = useTranslation();
   const { units, weightKg } = useProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const description = joinWithDots([
-    t('home.weightGoal.currentWeight', { weight: formatWeight(weightKg, units).text }),
-    t('home.weightGoal.targetWeight', {
-      weight: formatWeight(getTargetWeightKg(goal), units).text,
-    }),
-  ]);
+  const targetWeight = formatWeight(getTargetWeightKg(goal), units).text;
 
   return (
-    <>
-      <FooterRow
-        icon={Weight}
-        color={colors.highlight}
-        title={t('weight.logWeight')}
-        description={description}
-        aria-label={t('weight.logWeight')}
-        accessibilityHint={description}
+    <PanelSection isFooter>
+      <View accessible style={styles.weights}>
+        <Metric {...formatWeight(weightKg, units)} />
+        <AppText variant="caption">{t('home.weightGoal.targetWeight', { targetWeight })}</AppText>
+      </View>
+      <ActionButton
+        variant="outlined"
+        size="minimum"
+        label={t('weight.logWeight')}
         onPress={() => setIsSheetOpen(true)}
       />
       <WeighInSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
+    </PanelSection>
   );
 }
+
+const styles = StyleSheet.create({
+  weights: { flex: 1 },
+});

@@ -1,42 +1,32 @@
-import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '@/shared/hooks/useProfile';
-import { colors } from '@/shared/theme/tokens';
-import { formatGoalTitle, formatWeightLoss } from '@/shared/utils/formatGoal';
-import { formatCalories } from '@/shared/utils/formatQuantity';
+import { BottomSheet } from '@/shared/components/sheet/BottomSheet';
 
-import { GoalOutcomePanel } from '../GoalOutcomePanel';
 import { DistanceLeftPanel } from './DistanceLeftPanel';
-import { OverduePanel } from './OverduePanel';
-import { WeighInRow } from './WeighInRow';
-
-function AchievedPanel({ goal, progress, children }) {
-  const { t } = useTranslation();
-  const { units } = useProfile();
-  return (
-    <GoalOutcomePanel
-      icon={Trophy}
-      accent={colors.positive}
-      label={t('home.goal.achieved')}
-      title={formatGoalTitle(goal, units)}
-      description={t('home.weightGoal.achieved', {
-        calories: formatCalories(progress.burnedKcal).text,
-        loss: formatWeightLoss(progress.burnedLossKg, units),
-      })}
-    >
-      {children}
-    </GoalOutcomePanel>
-  );
-}
-
-const STATE_PANELS = { active: DistanceLeftPanel, overdue: OverduePanel, achieved: AchievedPanel };
+import { TargetDateForm } from './TargetDateForm';
+import { WeightAchievedPanel } from './WeightAchievedPanel';
+import { WeightOverduePanel } from './WeightOverduePanel';
 
 export function WeightGoal({ goal, progress }) {
-  const StatePanel = STATE_PANELS[progress.state];
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
   return (
-    <StatePanel goal={goal} progress={progress}>
-      <WeighInRow goal={goal} />
-    </StatePanel>
+    <>
+      {progress.state === 'active' && <DistanceLeftPanel goal={goal} progress={progress} />}
+      {progress.state === 'achieved' && <WeightAchievedPanel goal={goal} progress={progress} />}
+      {progress.state === 'overdue' && (
+        <WeightOverduePanel
+          goal={goal}
+          progress={progress}
+          onPickDate={() => setIsSheetOpen(true)}
+        />
+      )}
+      {/* Outside WeightOverduePanel, which unmounts before the sheet has finished closing. */}
+      <BottomSheet isOpen={isSheetOpen} title={t('home.newDate.title')} onClose={closeSheet}>
+        <TargetDateForm goal={goal} progress={progress} onSaved={closeSheet} />
+      </BottomSheet>
+    </>
   );
 }
