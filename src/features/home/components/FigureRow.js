@@ -19,6 +19,6 @@ export function FigureRow({ figures, variant }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginVertical: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginVertical: space.tiny },
   figure: { flexGrow: 1 },
 });

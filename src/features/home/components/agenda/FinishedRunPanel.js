@@ -18,10 +18,11 @@ export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
   const navigation = useNavigation();
   const { units } = useProfile();
   const speedKmh = calculateSpeedKmh(run.distanceM, run.durationSec);
+  const distance = formatRunDistance(run.distanceM, units);
   const figures = [
-    { label: t('home.figures.distance'), ...formatRunDistance(run.distanceM, units) },
-    { label: t('home.figures.time'), value: formatDuration(run.durationSec) },
-    { label: t('home.figures.pace'), ...formatPace(speedKmh, units) },
+    { label: distance.unit, value: distance.value },
+    { label: t('home.finishedRun.time'), value: formatDuration(run.durationSec) },
+    { label: t('home.finishedRun.pace'), ...formatPace(speedKmh, units) },
   ];
 
   function formatTitle() {

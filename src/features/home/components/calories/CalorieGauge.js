@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   gauge: { flex: 1, alignItems: 'center', gap: space.small },
   ring: { width: '100%', maxWidth: MAX_RING_SIZE, aspectRatio: 1 },
   figures: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  burned: { fontSize: 17, letterSpacing: -1 },
+  burned: { fontSize: 16, letterSpacing: -1 },
   compactBurned: { fontSize: 14 },
   target: { color: colors.textSecondary, letterSpacing: -0.5 },
 });

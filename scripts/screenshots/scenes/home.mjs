@@ -1,0 +1,144 @@
+const SECONDS_PER_DAY = 86_400;
+
+/** Executes `statements`, then relaunches the app dayCount days later so that Home reads them. */
+async function relaunch({ callControl, waitForText }, { statements = [], dayCount = 0 }) {
+  for (const sql of statements) await callControl('queryDatabase', sql);
+  await callControl('restartApp', { downtimeSec: dayCount * SECONDS_PER_DAY });
+  await waitForText('Calories burned');
+}
+
+const MARATHON_RUN_STATEMENTS = [
+  `INSERT INTO Run (id, mode, startedAt, endedAt, durationSec, distanceM, kcal, state, localDate, weightKg)
+   VALUES (999, 'treadmill', '2027-03-28T02:00Z', '2027-03-28T06:00Z', 14232, 42195, 3244, 'finished', '2027-03-28', 70)`,
+  'INSERT INTO BestEffort (runId, distanceM, durationSec) VALUES (999, 42195, 14232)',
+  "UPDATE Goal SET status = 'achieved'",
+];
+
+const TODAY_RUN_STATEMENT = `
+  INSERT INTO Run (id, mode, startedAt, endedAt, durationSec, distanceM, kcal, state, localDate, weightKg, plannedWorkoutId)
+  VALUES (999, 'treadmill', '2027-03-18T06:00Z', '2027-03-18T06:12Z', 720, 1840, 152, 'finished', '2027-03-18', 70,
+    (SELECT MAX(id) FROM PlannedWorkout WHERE day = 3))`;
+
+export const scenes = [
+  {
+    name: 'home-race-goal',
+    scenario: 'race-goal',
+    async run(driver) {
+      const { captureScreen, pressControl, waitForText } = driver;
+      await waitForText('Calories burned');
+      await captureScreen('home-race-goal');
+      await pressControl('Predicted marathon');
+      await captureScreen('home-prediction-sheet');
+      await pressControl('Close');
+      await pressControl('New run');
+      await captureScreen('home-new-run-sheet');
+
+      await relaunch(driver, { statements: [TODAY_RUN_STATEMENT] });
+      await captureScreen('home-partial-run');
+      await relaunch(driver, {
+        statements: [
+          'UPDATE Run SET distanceM = 8020, durationSec = 2890, kcal = 655 WHERE id = 999',
+          `UPDATE PlannedWorkout SET state = 'done', runId = 999
+           WHERE id = (SELECT plannedWorkoutId FROM Run WHERE id = 999)`,
+        ],
+      });
+      await captureScreen('home-done-today');
+      await relaunch(driver, { dayCount: 4 });
+      await captureScreen('home-keep-distance');
+    },
+  },
+  {
+    name: 'home-race-date',
+    scenario: 'race-goal',
+    async run(driver) {
+      const { captureScreen } = driver;
+      await relaunch(driver, {
+        statements: ["UPDATE Goal SET targetDate = '2027-03-28'"],
+        dayCount: 2,
+      });
+      await captureScreen('home-race-countdown');
+      await relaunch(driver, { dayCount: 7 });
+      await captureScreen('home-race-eve');
+      await relaunch(driver, { dayCount: 1 });
+      await captureScreen('home-race-day');
+      await relaunch(driver, { statements: MARATHON_RUN_STATEMENTS });
+      await captureScreen('home-race-achieved');
+      await relaunch(driver, {
+        statements: ["UPDATE Goal SET status = 'active', targetTimeSec = 12600"],
+        dayCount: 1,
+      });
+      await captureScreen('home-race-over');
+    },
+  },
+  {
+    name: 'home-first-week',
+    scenario: 'beginner',
+    async run(driver) {
+      await driver.waitForText('No runs yet');
+      await driver.captureScreen('home-no-runs');
+      await relaunch(driver, {
+        statements: [
+          "UPDATE Goal SET kind = 'race', raceDistanceM = 21097, targetTimeSec = 8100, targetDate = NULL",
+          "UPDATE Profile SET units = 'mi'",
+        ],
+      });
+      await driver.captureScreen('home-no-prediction');
+    },
+  },
+  {
+    name: 'home-weight-goal',
+    scenario: 'weight-goal',
+    async run(driver) {
+      const { captureScreen, enterText, pressControl } = driver;
+      await relaunch(driver, {
+        statements: ["REPLACE INTO WeighIn VALUES ('2027-03-08', 92.1), ('2027-03-15', 91.6)"],
+      });
+      await captureScreen('home-weight-goal');
+      await pressControl('Log weight');
+      await captureScreen('home-weigh-in-sheet');
+      await enterText('Weight', '9');
+      await pressControl('Save');
+      await pressControl('Delete the weigh-in of 15 March');
+      await captureScreen('home-weigh-in-error');
+
+      await relaunch(driver, { statements: ["UPDATE Goal SET targetDate = '2027-03-14'"] });
+      await captureScreen('home-weight-overdue');
+      await pressControl('Pick a new date');
+      await captureScreen('home-new-date-sheet');
+      await relaunch(driver, {
+        statements: ["UPDATE Goal SET status = 'achieved', targetLossKg = 1"],
+      });
+      await captureScreen('home-weight-achieved');
+    },
+  },
+  {
+    name: 'home-long-values',
+    scenario: 'race-goal',
+    async run(driver) {
+      await relaunch(driver, {
+        statements: [
+          "UPDATE Profile SET units = 'mi', weightKg = 300",
+          'UPDATE Run SET kcal = kcal * 12',
+          "UPDATE Goal SET targetTimeSec = 7290, targetDate = '2028-09-27'",
+        ],
+        dayCount: 3,
+      });
+      await driver.captureScreen('home-long-race-values');
+      await relaunch(driver, {
+        statements: ["UPDATE Goal SET kind = 'weight', targetLossKg = 75.5, startWeightKg = 300"],
+      });
+      await driver.captureScreen('home-long-weight-values');
+    },
+  },
+  {
+    name: 'home-load-error',
+    scenario: 'beginner',
+    expectedError: /no such table/,
+    async run({ callControl, captureScreen, waitForText }) {
+      await callControl('queryDatabase', 'DROP TABLE KeptSpeed');
+      await callControl('restartApp');
+      await waitForText("Couldn't load this");
+      await captureScreen('home-load-error');
+    },
+  },
+];
