@@ -47,6 +47,15 @@ export const scenes = [
       await pressControl('Move');
       await waitForText('Move to another day');
       await captureScreen('workout-move-sheet');
+
+      await pressControl('Saturday, Rest day');
+      await waitForText('Saturday 20 March');
+      await pressControl('Start workout');
+      await waitForText('Ready to run?');
+      await pressControl('Start');
+      await pressControl('Minimise run');
+      await waitForText('In progress');
+      await captureScreen('plan-in-progress');
     },
   },
   {
@@ -92,11 +101,9 @@ export const scenes = [
   {
     name: 'plan-new-goal',
     scenario: 'race-goal',
-    async run({ pressControl, waitForText, captureScreen }) {
-      await pressControl('Settings');
-      await pressControl('Sub-4:00 marathon');
-      await pressControl('Sub-4:30');
-      await pressControl('Save');
+    async run({ callControl, pressControl, waitForText, captureScreen }) {
+      await waitForText('Week 8');
+      await callControl('queryDatabase', "UPDATE Goal SET status = 'replaced'");
       await pressControl('Plan');
       await waitForText("Your new goal's plan");
       await captureScreen('plan-new-goal');

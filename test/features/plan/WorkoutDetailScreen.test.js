@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { setLocalTime } from '@test/helpers/planScenarios';
+import { findWorkout, recordEasyRun, setLocalTime } from '@test/helpers/planScenarios';
+import { startTreadmillRun } from '@test/helpers/recordRun';
 import { renderPlanTab } from '@test/helpers/renderPlanTab';
 import { pressButton } from '@test/helpers/userActions';
 
@@ -34,6 +35,33 @@ describe('Workout Detail', () => {
     await renderIntervalWorkout();
 
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it('leads to Run Setup', async () => {
+    await renderIntervalWorkout();
+
+    await pressButton('Start workout');
+
+    expect(screen.getByRole('heading', { name: 'Ready to run?' })).toBeOnTheScreen();
+  });
+
+  it('returns to Live Run from a workout in progress', async () => {
+    const app = await renderIntervalWorkout();
+    const workout = await findWorkout(app, 'interval');
+    await app.act(() => startTreadmillRun(app, { workoutId: workout.id }));
+
+    await pressButton('Back to your run');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('links a done workout to its run', async () => {
+    await renderPlanTab({ arrange: (app) => recordEasyRun(app, 4000) });
+    await pressButton(/Easy run/);
+
+    await pressButton('View run');
+
+    expect(screen.getByRole('heading', { name: '4.00 km' })).toBeOnTheScreen();
   });
 
   it('offers neither Start nor Move for a missed workout', async () => {
