@@ -8,8 +8,11 @@ import { Touchable } from './Touchable';
 const TRACK_PADDING = 3;
 const ICON_SIZE = 16;
 
-/** Selects one of `options`, each `{ value, label, icon? }`, shown side by side in one track. */
-export function OptionTabs({ label, options, value, onChange }) {
+/**
+ * Selects one of `options`, each `{ value, label, icon? }`, shown side by side in one track. They
+ * have equal widths, unless isSizedByLabel gives a longer label more.
+ */
+export function OptionTabs({ label, options, value, onChange, isSizedByLabel = false }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ value: optionValue, label: optionLabel, icon: Icon }) => {
@@ -22,7 +25,7 @@ export function OptionTabs({ label, options, value, onChange }) {
             aria-checked={isSelected}
             aria-label={optionLabel}
             onPress={() => onChange(optionValue)}
-            style={styles.target}
+            style={[styles.target, isSizedByLabel && styles.labelSizedTarget]}
           >
             <View style={[styles.option, isSelected && styles.selectedOption]}>
               {Icon && <Icon color={color} size={ICON_SIZE} />}
@@ -46,11 +49,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   target: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: touchSizes.minimum,
     padding: TRACK_PADDING,
     borderRadius: radii.row,
   },
+  labelSizedTarget: { flexBasis: 'auto' },
   option: {
     flexGrow: 1,
     flexDirection: 'row',
