@@ -5,7 +5,7 @@ import { SECONDS_PER_MINUTE } from './units';
 const RESTING_VO2 = 3.5;
 const WALKING_OXYGEN_COST = { horizontal: 0.1, vertical: 1.8 };
 const RUNNING_OXYGEN_COST = { horizontal: 0.2, vertical: 0.9 };
-const MIN_RUNNING_SPEED_KMH = 8;
+export const MIN_RUNNING_SPEED_KMH = 8;
 const KCAL_PER_ML_OXYGEN = 0.005;
 
 /**

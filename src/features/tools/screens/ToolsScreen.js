@@ -1,3 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { OptionTabs } from '@/shared/components/OptionTabs';
+import { PageTitle } from '@/shared/components/PageTitle';
+import { QueryContent } from '@/shared/components/QueryContent';
+import { Screen } from '@/shared/components/Screen';
+import { space } from '@/shared/theme/tokens';
+
+import { CalorieCalculator } from '../components/CalorieCalculator';
+import { GoalPaceCalculator } from '../components/GoalPaceCalculator';
+import { SpeedPaceCalculator } from '../components/SpeedPaceCalculator';
+import { useCalculatorInputs } from '../hooks/useCalculatorInputs';
+
+const CALCULATORS = [
+  { name: 'speedPace', Calculator: SpeedPaceCalculator },
+  { name: 'goalPace', Calculator: GoalPaceCalculator },
+  { name: 'calories', Calculator: CalorieCalculator },
+];
+
 export function ToolsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const inputsQuery = useCalculatorInputs();
+  const [selectedName, setSelectedName] = useState('speedPace');
+
+  function handleCalculatorChange(name) {
+    Keyboard.dismiss();
+    setSelectedName(name);
+  }
+
+  return (
+    <Screen>
+      <PageTitle eyebrow={t('tools.eyebrow')} title={t('common.tabs.tools')} />
+      <OptionTabs
+        isSizedByLabel
+        label={t('tools.calculator')}
+        options={CALCULATORS.map(({ name }) => ({ value: name, label: t(`tools.${name}.name`) }))}
+        value={selectedName}
+        onChange={handleCalculatorChange}
+      />
+      <QueryContent query={inputsQuery}>
+        {(inputs) =>
+          // Hidden calculators stay mounted, so they keep what was typed.
+          CALCULATORS.map(({ name, Calculator }) => (
+            <View key={name} style={name === selectedName ? styles.visible : styles.hidden}>
+              <Calculator {...inputs} />
+            </View>
+          ))
+        }
+      </QueryContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  visible: { gap: space.stack },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,50 @@
+import { roundToDecimals } from './math';
+import { calculateDurationSec, calculateSpeedKmh, getDisplaySpeedLimits } from './speed';
+import { fromDisplayDistance, fromDisplaySpeed, toDisplayDistance, toDisplaySpeed } from './units';
+
+/** In kilometres or miles, whichever the user has chosen. */
+export const CUSTOM_DISTANCE_LIMITS = { min: 0.1, max: 100 };
+
+const TREADMILL_STEPS_PER_UNIT = 10;
+// Removes floating-point error, which would otherwise round an exact 12.0 up to 12.1.
+const SIGNIFICANT_DECIMAL_COUNT = 6;
+const SPLIT_INTERVALS = [1, 2, 5, 10];
+const MAX_SPLIT_COUNT = 10;
+
+function roundUp(value) {
+  return Math.ceil(roundToDecimals(value, SIGNIFICANT_DECIMAL_COUNT));
+}
+
+/** Returns the shortest and longest whole seconds in which a treadmill covers distanceM. */
+export function getGoalTimeLimitsSec(distanceM, units) {
+  const { min, max } = getDisplaySpeedLimits(units);
+  return {
+    min: roundUp(calculateDurationSec(distanceM, fromDisplaySpeed(max, units))),
+    max: Math.floor(calculateDurationSec(distanceM, fromDisplaySpeed(min, units))),
+  };
+}
+
+/** Returns evenly spaced whole kilometres or miles short of distanceM, in metres. */
+function listSplitDistancesM(distanceM, units) {
+  const distance = toDisplayDistance(distanceM, units);
+  const interval = SPLIT_INTERVALS.find((length) => roundUp(distance / length) <= MAX_SPLIT_COUNT);
+  return Array.from({ length: roundUp(distance / interval) - 1 }, (_, splitIndex) =>
+    fromDisplayDistance((splitIndex + 1) * interval, units),
+  );
+}
+
+/** treadmillSpeedKmh is rounded up to a 0.1 step, because the nearest step can miss the goal. */
+export function calculateGoalPace({ distanceM, durationSec }, units) {
+  const speedKmh = calculateSpeedKmh(distanceM, durationSec);
+  const stepCount = roundUp(toDisplaySpeed(speedKmh, units) * TREADMILL_STEPS_PER_UNIT);
+  const treadmillSpeedKmh = fromDisplaySpeed(stepCount / TREADMILL_STEPS_PER_UNIT, units);
+  return {
+    speedKmh,
+    treadmillSpeedKmh,
+    treadmillDurationSec: calculateDurationSec(distanceM, treadmillSpeedKmh),
+    splits: listSplitDistancesM(distanceM, units).map((splitDistanceM) => ({
+      distanceM: splitDistanceM,
+      elapsedSec: calculateDurationSec(splitDistanceM, speedKmh),
+    })),
+  };
+}

@@ -1,0 +1,30 @@
+import { useEffect, useRef } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+/**
+ * A form that validates on every keystroke and exposes its current `texts`. When the prefill of a
+ * field changes, as after a change of units, that field takes it and the others keep their text.
+ */
+export function useCalculatorForm(prefill) {
+  const { control, setValue, trigger } = useForm({ defaultValues: prefill });
+  const texts = useWatch({ control });
+  const serializedTexts = JSON.stringify(texts);
+  const previousPrefillRef = useRef(prefill);
+
+  useEffect(() => {
+    const previousPrefill = previousPrefillRef.current;
+    previousPrefillRef.current = prefill;
+    for (const [fieldName, value] of Object.entries(prefill)) {
+      if (JSON.stringify(value) !== JSON.stringify(previousPrefill[fieldName])) {
+        setValue(fieldName, value);
+      }
+    }
+  }, [prefill, setValue]);
+
+  // One field can set the limits of another, so each change validates all of them.
+  useEffect(() => {
+    trigger();
+  }, [serializedTexts, trigger]);
+
+  return { control, texts };
+}
