@@ -1,0 +1,7 @@
+import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
+
+export function usePeriodTotals(period) {
+  return useServiceQuery(['getPeriodTotals', period], ({ progress }) =>
+    progress.getPeriodTotals(period),
+  );
+}
