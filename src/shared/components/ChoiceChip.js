@@ -12,7 +12,7 @@ import {
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** `role` is 'radio' or 'checkbox'. chipLayoutStyles arranges the chips of a group. */
+/** `role` is 'radio' or 'checkbox'. Put the chips of a group in a view with chipRowStyle. */
 export function ChoiceChip({
   role,
   label,
@@ -36,13 +36,13 @@ export function ChoiceChip({
   );
 }
 
-export const chipLayoutStyles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  // With the gaps, a fifth chip of this width does not fit in the row.
-  fourColumns: { flexBasis: '20%' },
-});
+/** Makes rows of columnCount equal chips: with the gaps, one more chip of this width does not fit. */
+export function getChipColumnStyle(columnCount) {
+  return { flexBasis: `${100 / (columnCount + 1)}%` };
+}
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',
@@ -59,3 +59,5 @@ const styles = StyleSheet.create({
   label: { fontSize: 13, color: colors.textSecondary },
   selectedLabel: { fontFamily: fontFamilies.extraBold, color: colors.textPrimary },
 });
+
+export const chipRowStyle = styles.row;

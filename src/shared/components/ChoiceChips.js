@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { chipLayoutStyles, ChoiceChip } from './ChoiceChip';
+import { chipRowStyle, ChoiceChip } from './ChoiceChip';
 
 /** Selects one of `options`, each `{ value, label }`. `value` may match none, as with presets. */
 export function ChoiceChips({ label, options, value, onChange, chipStyle }) {
   return (
-    <View role="radiogroup" aria-label={label} style={chipLayoutStyles.row}>
+    <View role="radiogroup" aria-label={label} style={chipRowStyle}>
       {options.map((option) => (
         <ChoiceChip
           key={option.label}

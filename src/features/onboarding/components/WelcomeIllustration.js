@@ -1,33 +1,25 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
-import { applyOpacity, colors, radii, space, workoutColors } from '@/shared/theme/tokens';
+import { colors, radii, space, workoutColors } from '@/shared/theme/tokens';
 
 const RISE_DURATION_MS = 1400;
 // The last bar starts to rise once this share of the animation has passed.
 const STAGGER_RATIO = 0.6;
-const BELT_HEIGHT = 16;
-const ROLLER_SIZE = 8;
-
-function createWorkBar(color, heightPct) {
-  return { color, heightPct, widthWeight: 3 };
-}
-
-function createRecoveryBar(color, heightPct) {
-  return { color: applyOpacity(color, 0.4), heightPct, widthWeight: 2 };
-}
+const BELT_HEIGHT = 14;
+const ROLLER_SIZE = 6;
 
 const BARS = [
-  createRecoveryBar(workoutColors.walkrun, 9),
-  createWorkBar(workoutColors.walkrun, 22),
-  createRecoveryBar(workoutColors.easy, 13),
-  createWorkBar(workoutColors.easy, 38),
-  createRecoveryBar(workoutColors.long, 19),
-  createWorkBar(workoutColors.long, 56),
-  createRecoveryBar(workoutColors.tempo, 26),
-  createWorkBar(workoutColors.tempo, 77),
-  createRecoveryBar(colors.brand, 34),
-  createWorkBar(colors.brand, 100),
+  { widthWeight: 4, heightPct: 10, color: colors.selected },
+  { widthWeight: 3, heightPct: 26, color: workoutColors.walkrun },
+  { widthWeight: 2, heightPct: 12, color: colors.selected },
+  { widthWeight: 3, heightPct: 42, color: workoutColors.long },
+  { widthWeight: 2, heightPct: 16, color: colors.selected },
+  { widthWeight: 3, heightPct: 60, color: workoutColors.easy },
+  { widthWeight: 2, heightPct: 21, color: colors.selected },
+  { widthWeight: 3, heightPct: 79, color: workoutColors.tempo },
+  { widthWeight: 2, heightPct: 27, color: colors.selected },
+  { widthWeight: 5, heightPct: 100, color: colors.brand },
 ];
 
 /** The app's mark drawn as a season: a speed profile that rises from a walk to race day. */
@@ -50,7 +42,7 @@ export function WelcomeIllustration() {
   }
 
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View style={styles.illustration}>
       <View style={styles.profile}>
         <View style={styles.bars}>
           {BARS.map((bar, barIndex) => (
@@ -67,15 +59,15 @@ export function WelcomeIllustration() {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, gap: 6 },
-  profile: { flexGrow: 1, minHeight: 96 },
+  illustration: { flexGrow: 1, justifyContent: 'flex-end', gap: space.tiny },
+  profile: { flexGrow: 1, minHeight: 84, maxHeight: 260 },
   // Positioned absolutely, because percentage heights need a parent with a definite height.
   bars: {
     position: 'absolute',
     inset: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: 5,
+    gap: space.tiny,
     paddingHorizontal: BELT_HEIGHT,
   },
   bar: { borderRadius: space.small, transformOrigin: 'bottom' },

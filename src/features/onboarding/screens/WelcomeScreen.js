@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { RestoreButton } from '@/shared/backup/RestoreButton';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
+import { BrandMark } from '@/shared/components/BrandMark';
 import { FieldFrame } from '@/shared/components/form/FieldFrame';
-import { PageTitle } from '@/shared/components/PageTitle';
 import { Screen } from '@/shared/components/Screen';
 import { UnitsSelector } from '@/shared/profileForms/UnitsSelector';
-import { space } from '@/shared/theme/tokens';
+import { iconSizes, space } from '@/shared/theme/tokens';
 
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 import { useOnboardingAnswers } from '../hooks/useOnboardingAnswers';
@@ -42,22 +42,23 @@ export function WelcomeScreen({ navigation }) {
       <View style={styles.hero}>
         <WelcomeIllustration />
         <View style={styles.wordmark}>
+          <BrandMark size={iconSizes.large} />
           <AppText variant="cardTitle">{t('onboarding.welcome.appName')}</AppText>
-          <AppText variant="label">{t('onboarding.welcome.terms')}</AppText>
         </View>
       </View>
-      <PageTitle
-        title={t('onboarding.welcome.title')}
-        description={t('onboarding.welcome.description')}
-      />
+      <AppText variant="title" role="heading">
+        {t('onboarding.welcome.title')}
+      </AppText>
+      <AppText>{t('onboarding.welcome.description')}</AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, marginVertical: space.small },
+  hero: { flexGrow: 1, marginBottom: space.small },
   // Fills the empty corner above the illustration's lowest bars.
-  wordmark: { position: 'absolute' },
+  wordmark: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: space.small },
   units: { marginTop: 0 },
-  actions: { gap: space.tiny },
+  // The restore button has no outline, so its own padding serves as the margin below it.
+  actions: { marginBottom: -space.stack },
 });

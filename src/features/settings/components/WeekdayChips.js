@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
 import { DAYS_PER_WEEK } from '@/domain/calendar';
-import { chipLayoutStyles, ChoiceChip } from '@/shared/components/ChoiceChip';
+import { chipRowStyle, ChoiceChip, getChipColumnStyle } from '@/shared/components/ChoiceChip';
 import { formatWeekday } from '@/shared/utils/formatDate';
 
 const DAY_INDEXES = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => dayIndex);
+// Puts the weekend on its own row.
+const COLUMN_COUNT = 5;
 
 /** Selects any number of weekdays. `value` is their day indexes in ascending order. */
 export function WeekdayChips({ value, onChange }) {
@@ -14,7 +16,7 @@ export function WeekdayChips({ value, onChange }) {
   }
 
   return (
-    <View style={chipLayoutStyles.row}>
+    <View style={chipRowStyle}>
       {DAY_INDEXES.map((day) => (
         <ChoiceChip
           key={day}
@@ -23,7 +25,7 @@ export function WeekdayChips({ value, onChange }) {
           accessibilityLabel={formatWeekday(day, 'weekday')}
           isSelected={value.includes(day)}
           onPress={() => toggleDay(day)}
-          style={chipLayoutStyles.fourColumns}
+          style={getChipColumnStyle(COLUMN_COUNT)}
         />
       ))}
     </View>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SEXES } from '@/domain/profileLimits';
+import { getChipColumnStyle } from '@/shared/components/ChoiceChip';
+import { ChoiceChips } from '@/shared/components/ChoiceChips';
 import { ChoiceField } from '@/shared/components/form/ChoiceField';
 import { MultipartField } from '@/shared/components/form/MultipartField';
 import { NumberField } from '@/shared/components/form/NumberField';
@@ -53,6 +55,8 @@ export function BodyFields({ control, units, weightHint }) {
         name="sex"
         label={t('profile.body.sex')}
         hint={t('profile.body.sexHint')}
+        selector={ChoiceChips}
+        chipStyle={getChipColumnStyle(SEXES.length)}
         options={SEXES.map((sex) => ({ value: sex, label: t(`profile.body.sexes.${sex}`) }))}
         validate={createChoiceRule(t('profile.body.sexRequired'))}
       />

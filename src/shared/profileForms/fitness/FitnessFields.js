@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_RUNS_PER_WEEK } from '@/domain/profileLimits';
-import { chipLayoutStyles } from '@/shared/components/ChoiceChip';
+import { getChipColumnStyle } from '@/shared/components/ChoiceChip';
 import { ChoiceChips } from '@/shared/components/ChoiceChips';
 import { ChoiceField } from '@/shared/components/form/ChoiceField';
 import { MultipartField } from '@/shared/components/form/MultipartField';
@@ -35,7 +35,7 @@ export function FitnessFields({ control }) {
         label={t('profile.fitness.runsPerWeek')}
         selector={ChoiceChips}
         options={RUN_COUNT_OPTIONS}
-        chipStyle={chipLayoutStyles.fourColumns}
+        chipStyle={getChipColumnStyle(RUN_COUNT_OPTIONS.length / 2)}
         validate={createChoiceRule(t('profile.fitness.runsPerWeekRequired'))}
       />
       <MultipartField

@@ -23,6 +23,7 @@ export function GoalFields({ control, units, body, storedGoal }) {
       <ChoiceField
         control={control}
         name="kind"
+        hint={kind === null && t('profile.goal.kindHint')}
         selector={GoalKindCards}
         validate={createChoiceRule(t('profile.goal.kindRequired'))}
       />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { useScrollIntoView } from '@/shared/hooks/useScrollIntoView';
 import { colors, iconSizes, radii, space } from '@/shared/theme/tokens';
 
 const GOAL_KINDS = [
@@ -15,8 +16,16 @@ const GOAL_KINDS = [
 
 export function GoalKindCards({ value, onChange }) {
   const { t } = useTranslation();
+  const [groupRef, scrollIntoView] = useScrollIntoView();
+
+  function handleSelect(kind) {
+    onChange(kind);
+    // On a short screen, the fields that appear under the cards would otherwise go unnoticed.
+    scrollIntoView();
+  }
+
   return (
-    <View role="radiogroup" aria-label={t('profile.goal.kind')} style={styles.group}>
+    <View ref={groupRef} role="radiogroup" aria-label={t('profile.goal.kind')} style={styles.group}>
       {GOAL_KINDS.map(({ kind, icon, color }) => {
         const isSelected = kind === value;
         const SelectionIcon = isSelected ? CircleCheck : Circle;
@@ -34,7 +43,7 @@ export function GoalKindCards({ value, onChange }) {
             isHighlighted={isSelected}
             title={title}
             description={description}
-            onPress={() => onChange(kind)}
+            onPress={() => handleSelect(kind)}
             style={[styles.card, isSelected && { borderColor: color }]}
           >
             <SelectionIcon color={isSelected ? color : colors.textLabel} size={iconSizes.medium} />

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
 import { getEarliestTargetDate } from '@/domain/goalLimits';
@@ -10,6 +11,7 @@ import { ChoiceField } from '@/shared/components/form/ChoiceField';
 import { DateField } from '@/shared/components/form/DateField';
 import { MultipartField } from '@/shared/components/form/MultipartField';
 import { useToday } from '@/shared/hooks/useToday';
+import { space } from '@/shared/theme/tokens';
 import { formatTargetTime } from '@/shared/utils/formatGoal';
 import { formatDuration, formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
 import { formatRaceName } from '@/shared/utils/formatWorkout';
@@ -66,6 +68,7 @@ export function RaceGoalFields({ control, units, storedGoal }) {
         name="presetIndex"
         label={t('profile.goal.targetTime')}
         selector={ChoiceChips}
+        chipStyle={styles.presetChip}
         options={[
           ...presetOptions,
           { value: CUSTOM_PRESET_INDEX, label: t('profile.goal.custom') },
@@ -93,3 +96,7 @@ export function RaceGoalFields({ control, units, storedGoal }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  presetChip: { paddingHorizontal: space.small },
+});
