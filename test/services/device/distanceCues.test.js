@@ -1,4 +1,3 @@
-import { killProcess, startProcess } from '@test/fakes/fakePlatform';
 import {
   deliverTrack,
   getLiveRun,
@@ -7,7 +6,7 @@ import {
 } from '@test/helpers/recordRun';
 import { launchOnboardedServices } from '@test/helpers/testServices';
 
-import { advanceClock } from './feedbackHelpers';
+import { advanceClock, launchHeadlessOutdoorRun } from './feedbackHelpers';
 
 const SIX_MPH_IN_KMH = 9.656064;
 
@@ -91,11 +90,7 @@ describe('distance cues', () => {
   });
 
   it('speaks from fixes alone after a headless relaunch', async () => {
-    const app = await launchOnboardedServices();
-    await app.services.recorder.startRun({ mode: 'outdoor' });
-    await app.platform.appState.setActive(false);
-    killProcess(app.platform);
-    startProcess(app.platform);
+    const app = await launchHeadlessOutdoorRun();
 
     await deliverTrack(app, { durationSec: 310, speedKmh: 12 });
 

@@ -1,5 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { killProcess, startProcess } from '@test/fakes/fakePlatform';
+import { launchOnboardedServices } from '@test/helpers/testServices';
+
 /** Waits for the cues, the notification and the widget, which no service call awaits. */
 export function flushListeners() {
   return setImmediate();
@@ -20,4 +23,13 @@ export async function startGuidedRun({ platform, services }, { mode = 'treadmill
     workoutId,
   ]);
   await services.recorder.startRun({ mode, workoutId });
+}
+
+/** Returns an app whose process was killed during an outdoor run and restarted in the background. */
+export async function launchHeadlessOutdoorRun() {
+  const { platform, services } = await launchOnboardedServices();
+  await services.recorder.startRun({ mode: 'outdoor' });
+  await platform.appState.setActive(false);
+  killProcess(platform);
+  return { platform, services: startProcess(platform) };
 }

@@ -1,4 +1,3 @@
-import { killProcess, startProcess } from '@test/fakes/fakePlatform';
 import {
   deliverTrack,
   getLiveRun,
@@ -7,7 +6,12 @@ import {
 } from '@test/helpers/recordRun';
 import { launchOnboardedServices } from '@test/helpers/testServices';
 
-import { advanceClock, flushListeners, startGuidedRun } from './feedbackHelpers';
+import {
+  advanceClock,
+  launchHeadlessOutdoorRun,
+  flushListeners,
+  startGuidedRun,
+} from './feedbackHelpers';
 
 /** Returns an app that is 6 min and 1 km into a treadmill run that started at 07:00. */
 async function launchWithTreadmillRun({ units, hasForegroundService = false } = {}) {
@@ -91,11 +95,7 @@ describe('notification updates', () => {
   });
 
   it('is updated by fixes alone after a headless relaunch', async () => {
-    const app = await launchOnboardedServices();
-    await app.services.recorder.startRun({ mode: 'outdoor' });
-    await app.platform.appState.setActive(false);
-    killProcess(app.platform);
-    startProcess(app.platform);
+    const app = await launchHeadlessOutdoorRun();
 
     await deliverTrack(app, { durationSec: 150, speedKmh: 12 });
 
