@@ -34,6 +34,7 @@ function checkModules(modulePaths, platformName) {
 
 /** Exports both release bundles to outputDirectory and checks their modules and size. */
 export async function checkNativeBundles(outputDirectory) {
+  // With source maps, Hermes leaves its debug information out, as in Gradle's release build.
   runPackageCommand(['expo', 'export', '--source-maps', '--output-dir', outputDirectory]);
   const androidBundle = await readBundle(outputDirectory, 'android');
   const iosBundle = await readBundle(outputDirectory, 'ios');

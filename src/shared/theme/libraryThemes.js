@@ -1,16 +1,18 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { colors, fontFamilies } from './tokens';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing that bundles all of Paper.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({
     // Each weight is a font family of its own; another fontWeight would select a system font.
     config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.brand,
     onPrimary: colors.onAccent,
     background: colors.background,
@@ -23,6 +25,7 @@ export const paperTheme = {
     outline: colors.outline,
     outlineVariant: colors.outline,
     inverseSurface: colors.selected,
+    inverseOnSurface: colors.textPrimary,
     error: colors.destructive,
   },
 };
