@@ -13,6 +13,8 @@ import { loadStoredPhone, persistPhone } from './standIns/browserStorage';
 import { createGpsSimulator } from './standIns/gpsSimulator';
 import { followRealTime } from './standIns/realTime';
 
+const BACKUP_STATEMENT_PATTERN = /^(VACUUM INTO|INSERT INTO main\.)/;
+
 async function getInitialPhone({ sqlJs, scenarioName, localDateTime }) {
   const storedPhone = scenarioName ? null : await loadStoredPhone();
   const timeMs = localDateTime
@@ -39,7 +41,12 @@ export async function createPreview({ scenarioName, localDateTime }) {
     DatePicker: BrowserDatePicker,
   };
   const gpsSimulator = createGpsSimulator(platform);
-  persistPhone(platform);
+  const scheduleSave = persistPhone(platform);
+  platform.database.setStatementListener(async (sql) => {
+    if (sql === 'COMMIT') scheduleSave();
+    // Unlike a phone's SQLite, sql.js shares the thread that draws the progress bar.
+    if (BACKUP_STATEMENT_PATTERN.test(sql)) await new Promise((resolve) => setTimeout(resolve));
+  });
 
   return {
     platform,

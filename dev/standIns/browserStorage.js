@@ -10,7 +10,10 @@ export async function loadStoredPhone() {
   };
 }
 
-/** Keeps the database and the clock's offset in the browser, so that they survive a reload. */
+/**
+ * Keeps the database and the clock's offset in the browser, so that they survive a reload. Returns
+ * the function to call when the database changes.
+ */
 export function persistPhone({ clock, database }) {
   let saveTimeoutId;
 
@@ -27,9 +30,7 @@ export function persistPhone({ clock, database }) {
   }
 
   scheduleSave();
-  database.setStatementListener((sql) => {
-    if (sql === 'COMMIT') scheduleSave();
-  });
   saveClockOffset();
   window.addEventListener('pagehide', saveClockOffset);
+  return scheduleSave;
 }

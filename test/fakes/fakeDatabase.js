@@ -17,7 +17,7 @@ export function createFakeDatabase(sqlJs, fileBytes) {
       await waitAtBreakpoint(sql);
       // A killed process executes nothing more, so its statements never settle.
       if (ownerProcessId !== processId) await new Promise(() => {});
-      statementListener?.(sql, parameters);
+      await statementListener?.(sql, parameters);
       if (failurePattern?.test(sql)) throw new Error('database or disk is full');
       if (/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) isInTransaction = sql.startsWith('BEGIN');
     });
@@ -48,7 +48,7 @@ export function createFakeDatabase(sqlJs, fileBytes) {
     setFailurePattern(sqlPattern) {
       failurePattern = sqlPattern;
     },
-    /** `listener(sql, parameters)` runs before each statement and fails it by throwing. */
+    /** `listener(sql, parameters)` is awaited before each statement and fails it by throwing. */
     setStatementListener(listener) {
       statementListener = listener;
     },

@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { killProcess } from '@test/fakes/fakePlatform';
 import { populateAllTables } from '@test/helpers/backupFiles';
 import { dumpTables, findNonAtomicStatements } from '@test/helpers/databaseInspection';
 import { buildOnboardingAnswers } from '@test/helpers/onboardingAnswers';
-import { deliverTrack, getLiveRun } from '@test/helpers/recordRun';
+import { deliverTrack, getLiveRun, relaunchServices } from '@test/helpers/recordRun';
 import { launchOnboardedServices } from '@test/helpers/testServices';
 
 let app;
@@ -35,6 +36,18 @@ describe('deleteAllData', () => {
 
   it('leaves no deleted value in the bytes of the file', async () => {
     await app.services.backup.deleteAllData();
+
+    expect(findDatesInFile(app)).toEqual([]);
+  });
+
+  it('erases the deleted values at the next launch when a kill follows the commit', async () => {
+    app.platform.database.setBreakpoint('VACUUM');
+    app.services.backup.deleteAllData();
+    await setImmediate();
+    killProcess(app.platform);
+    app.platform.database.setBreakpoint(null);
+
+    await relaunchServices(app);
 
     expect(findDatesInFile(app)).toEqual([]);
   });

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createBackupFile, populateAllTables } from '@test/helpers/backupFiles';
 import { dumpTables } from '@test/helpers/databaseInspection';
+import { relaunchServices } from '@test/helpers/recordRun';
 import { createTestPlatform, launchOnboardedServices } from '@test/helpers/testServices';
 
 let app;
@@ -35,7 +36,15 @@ describe('shareBackup', () => {
     expect(app.platform.files.getCachedFileNames()).toEqual(['treadline-2027-03-16.sqlite']);
   });
 
-  it('reports the share of the file that has been written', async () => {
+  it('removes the copy at the next launch', async () => {
+    await app.services.backup.shareBackup();
+
+    await relaunchServices(app);
+
+    expect(app.platform.files.getCachedFileNames()).toEqual([]);
+  });
+
+  it('reports the fraction of the file that has been written', async () => {
     const { bytes } = await createBackupFile(app);
     const onProgress = jest.fn();
     app.platform.files.getSizeBytes = () => bytes.length / 2;

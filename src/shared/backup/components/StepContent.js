@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup';
-import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
+import { ListPanel } from '@/shared/components/ListPanel';
+import { ListRow } from '@/shared/components/ListRow';
 import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { formatFileSize } from '@/shared/utils/formatFileSize';
 
@@ -26,24 +27,27 @@ export function StepContent({ step, title, onCancel }) {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  return (
-    <SheetBody footer={step.onConfirm && <StepButtons step={step} onCancel={onCancel} />}>
+  // The warning is in the footer, so that it cannot scroll out of view on a small screen.
+  const footer = step.onConfirm && (
+    <>
       {step.warning && <WarningPanel text={step.warning} />}
-      {step.file && <FilePanel file={step.file} isRejected={step.isFailure} />}
-      {step.summary && <DataSummaryPanel summary={step.summary} />}
+      <StepButtons step={step} onCancel={onCancel} />
+    </>
+  );
+
+  return (
+    <SheetBody footer={footer}>
+      {step.file && <FilePanel file={step.file} isRejected={!step.isBusy} />}
       {step.isBusy ? (
         <StepProgress ratio={step.progressRatio} label={title} description={description} />
       ) : (
         <AppText>{description}</AppText>
       )}
+      {step.summary && <DataSummaryPanel summary={step.summary} />}
       {step.onBackUp && (
-        <ActionButton
-          variant="outlined"
-          size="minimum"
-          icon={Upload}
-          label={t('backup.backUpFirst')}
-          onPress={step.onBackUp}
-        />
+        <ListPanel>
+          <ListRow icon={Upload} title={t('backup.backUpFirst')} onPress={step.onBackUp} />
+        </ListPanel>
       )}
     </SheetBody>
   );

@@ -17,7 +17,7 @@ export function useBackupFlow(sheet) {
 
   function handleError(error) {
     platform.logger.logError(error);
-    sheet.showStep({ name: 'backupFailed', isFailure: true, onConfirm: shareBackup });
+    sheet.showStep({ name: 'backupFailed', onConfirm: shareBackup });
   }
 
   function shareBackup() {

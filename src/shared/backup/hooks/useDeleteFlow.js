@@ -33,12 +33,7 @@ export function useDeleteFlow(sheet, { hasUnfinishedRun, onBackUp }) {
 
   function handleError(error) {
     platform.logger.logError(error);
-    sheet.showStep({
-      name: 'deleteFailed',
-      isFailure: true,
-      isDestructive: true,
-      onConfirm: deleteAllData,
-    });
+    sheet.showStep({ name: 'deleteFailed', isDestructive: true, onConfirm: deleteAllData });
   }
 
   function deleteAllData() {

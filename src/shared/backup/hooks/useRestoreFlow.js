@@ -14,7 +14,7 @@ export function useRestoreFlow(sheet, { onRestore } = {}) {
     const isRefusal = error instanceof RestoreError;
     if (!isRefusal) platform.logger.logError(error);
     const name = isRefusal ? error.reason : 'restoreFailed';
-    sheet.showStep({ name, file, isFailure: true, onConfirm: pickFile });
+    sheet.showStep({ name, file, onConfirm: pickFile });
   }
 
   function pickFile() {

@@ -3,12 +3,11 @@ import { useRef, useState } from 'react';
 /**
  * @typedef {object} Step What a StepSheet shows.
  * @property {string} name A key of backup.steps in the catalogue.
- * @property {{ name: string, sizeBytes?: number }} [file]
+ * @property {{ name: string, sizeBytes?: number }} [file] The file being checked, or rejected.
  * @property {object} [summary] A DataSummary.
  * @property {string} [warning]
  * @property {boolean} [isBusy] Shows progress in place of buttons; the user cannot dismiss it.
  * @property {number} [progressRatio] Omitted when the progress is unknown.
- * @property {boolean} [isFailure]
  * @property {boolean} [isDestructive]
  * @property {boolean} [isConfirmDelayed] Keeps a double tap from confirming two steps.
  * @property {() => void} [onConfirm]
