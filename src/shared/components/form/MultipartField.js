@@ -29,7 +29,7 @@ export function MultipartField({ control, name, validate, deps, label, hint, par
             hasError={Boolean(error)}
             onChangeText={(text) => onChange({ ...value, [partName]: text })}
             onBlur={onBlur}
-            style={styles.part}
+            style={partName === 'minutes' ? styles.minutesPart : styles.part}
           />
         ))}
       </View>
@@ -40,4 +40,6 @@ export function MultipartField({ control, name, validate, deps, label, hint, par
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.small },
   part: { flex: 1 },
+  // Its unit is the longest, and would touch the digits on a narrow screen with large text.
+  minutesPart: { flex: 1.25 },
 });
