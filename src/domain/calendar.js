@@ -6,6 +6,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -27,6 +28,10 @@ export function addLocalDays(localDate, dayCount) {
 
 export function countDaysBetween(fromDate, toDate) {
   return differenceInCalendarDays(parseLocalDate(toDate), parseLocalDate(fromDate));
+}
+
+export function isInSameYear(localDate, otherDate) {
+  return isSameYear(parseLocalDate(localDate), parseLocalDate(otherDate));
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */

@@ -53,18 +53,6 @@ export function selectTrackPoints(connection, runId) {
   );
 }
 
-/** Returns the last weigh-in up to localDate, or the first one for a date before them all. */
-export async function selectWeightKgOnDate(connection, localDate) {
-  const { weightKg } = await connection.getFirstAsync(
-    `SELECT COALESCE(
-       (SELECT weightKg FROM WeighIn WHERE localDate <= ? ORDER BY localDate DESC LIMIT 1),
-       (SELECT weightKg FROM WeighIn ORDER BY localDate LIMIT 1)
-     ) AS weightKg`,
-    [localDate],
-  );
-  return weightKg;
-}
-
 /** Returns the new run's id. */
 export async function insertPastRun(connection, { run, segment }) {
   const runId = await insertRow(connection, 'Run', run);

@@ -42,6 +42,17 @@ export const scenes = [
     },
   },
   {
+    name: 'summary-walk-run',
+    scenario: 'beginner',
+    async run(driver) {
+      await openWorkoutSetup(driver);
+      await startRun(driver);
+      await advanceInBackground(driver, 2700);
+      await finishRun(driver);
+      await driver.captureScreen('summary-walk-run');
+    },
+  },
+  {
     name: 'summary-outdoor',
     scenario: 'beginner',
     async run(driver) {

@@ -13,10 +13,10 @@ import {
   insertPastRun,
   selectFinishedRun,
   selectSegments,
-  selectWeightKgOnDate,
   truncateChildRows,
   updateRunTotals,
 } from '@/storage/historyRunRepository';
+import { selectWeightOnDate } from '@/storage/weighInRepository';
 
 import { propagateRunChange } from '../propagateRunChange';
 
@@ -42,7 +42,7 @@ export async function addPastRun(transaction, { entry, nowMs }) {
   }
   assertValidTotals(entry);
   const localDate = toLocalDate(entry.startedAtMs);
-  const weightKg = await selectWeightKgOnDate(transaction, localDate);
+  const weightKg = await selectWeightOnDate(transaction, localDate);
   const runId = await insertPastRun(transaction, buildPastRun({ ...entry, weightKg }));
   await propagateRunChange(transaction, { runId, localDate, today: toLocalDate(nowMs) });
   return runId;

@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
-import { isSameYear } from 'date-fns/isSameYear';
 
-import { addLocalDays, parseLocalDate } from '@/domain/calendar';
+import { addLocalDays, isInSameYear, parseLocalDate } from '@/domain/calendar';
 import { i18n } from '@/shared/i18n/i18n';
 
 // Weekday names come from formatting the days of an arbitrary week.
@@ -19,8 +18,7 @@ export function formatDate(localDate, patternName) {
 
 /** Returns '30 June', or '30 June 2028' outside the year of `today`. */
 export function formatDayAndMonth(localDate, today) {
-  const isThisYear = isSameYear(parseLocalDate(localDate), parseLocalDate(today));
-  return formatDate(localDate, isThisYear ? 'dayMonth' : 'dayMonthYear');
+  return formatDate(localDate, isInSameYear(localDate, today) ? 'dayMonth' : 'dayMonthYear');
 }
 
 /** Returns '15 – 21 March' or '29 Mar – 4 Apr', with the year outside the year of `today`. */
@@ -28,7 +26,7 @@ export function formatDateRange({ fromDate, toDate }, today) {
   if (isSameMonth(parseLocalDate(fromDate), parseLocalDate(toDate))) {
     return `${formatDate(fromDate, 'day')} – ${formatDayAndMonth(toDate, today)}`;
   }
-  const isThisYear = isSameYear(parseLocalDate(toDate), parseLocalDate(today));
+  const isThisYear = isInSameYear(toDate, today);
   const endText = formatDate(toDate, isThisYear ? 'dayShortMonth' : 'dayShortMonthYear');
   return `${formatDate(fromDate, 'dayShortMonth')} – ${endText}`;
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PAST_RUN_DURATION_LIMITS_SEC } from '@/domain/history/runEdits';
@@ -26,22 +26,27 @@ function createDefaultValues(nowMs) {
   return { date: now, time: now, duration: toDurationTexts(null), distance: '', incline: '0' };
 }
 
+function getDurationSec({ duration }) {
+  return parseRunDurationSec(duration, PAST_RUN_DURATION_LIMITS_SEC);
+}
+
+function parseEntry(formValues, units) {
+  return {
+    startedAtMs: combineDateAndTime(formValues.date, formValues.time),
+    durationSec: getDurationSec(formValues),
+    distanceM: parseDistanceM(formValues.distance, units),
+    inclinePct: parseDecimal(formValues.incline).value,
+  };
+}
+
 export function AddRunScreen({ navigation }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const { clock } = useServices().platform;
   const [defaultValues] = useState(() => createDefaultValues(clock.getTimeMs()));
   const { control, handleSubmit } = useForm({ defaultValues });
-  const durationTexts = useWatch({ control, name: 'duration' });
-  const durationSec = parseRunDurationSec(durationTexts, PAST_RUN_DURATION_LIMITS_SEC);
   const { save, isSaving } = useServiceMutation(
-    ({ history }, { date, time, distance, incline }) =>
-      history.addPastRun({
-        startedAtMs: combineDateAndTime(date, time),
-        durationSec,
-        distanceM: parseDistanceM(distance, units),
-        inclinePct: parseDecimal(incline).value,
-      }),
+    ({ history }, formValues) => history.addPastRun(parseEntry(formValues, units)),
     { onSuccess: (runId) => navigation.replace('RunSummary', { runId, isNew: true }) },
   );
 
@@ -63,7 +68,7 @@ export function AddRunScreen({ navigation }) {
         limitsSec={PAST_RUN_DURATION_LIMITS_SEC}
         deps="distance"
       />
-      <RunDistanceField control={control} durationSec={durationSec} />
+      <RunDistanceField control={control} getDurationSec={getDurationSec} />
       <NumberField
         control={control}
         name="incline"

@@ -20,24 +20,28 @@ export function parseDistanceM(text, units) {
 }
 
 /** Returns true, or the message that says why no run can have `totals`. */
-export function validateTotals(totals, units) {
+function validateTotals(totals, units) {
   const errorCode = findTotalsError(totals);
   if (!errorCode) return true;
   const speed = formatSpeed(calculateSpeedKmh(totals.distanceM, totals.durationSec), units);
   return i18n.t(`summary.errors.${errorCode}`, { speed, ...getDisplaySpeedLimits(units) });
 }
 
-/** The speed is checked only once durationSec is known; it is null until then. */
-export function createDistanceRules(durationSec, units) {
+/** The speed is not checked while getDurationSec(formValues) returns null. */
+export function createDistanceRules(getDurationSec, units) {
   return {
     number: createNumberRule({
       min: 0,
       max: Infinity,
       rangeMessage: i18n.t('summary.errors.distance'),
     }),
-    totals: (text) =>
-      durationSec === null ||
-      validateTotals({ distanceM: parseDistanceM(text, units), durationSec }, units),
+    totals: (text, formValues) => {
+      const totals = {
+        distanceM: parseDistanceM(text, units),
+        durationSec: getDurationSec(formValues),
+      };
+      return totals.durationSec === null || validateTotals(totals, units);
+    },
   };
 }
 

@@ -8,11 +8,16 @@ import { formatPace, formatSpeed, getUnitLabel } from '@/shared/utils/formatQuan
 
 import { createDistanceRules, parseDistanceM } from '../../utils/runEntryRules';
 
-/** The form's `distance`, with the pace that it gives. durationSec is null while it is unknown. */
-export function RunDistanceField({ control, durationSec }) {
+/**
+ * The form's `distance`, with the pace that it gives. getDurationSec(formValues) returns the run's
+ * duration, or null while that is invalid.
+ */
+export function RunDistanceField({ control, getDurationSec }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const distanceM = parseDistanceM(useWatch({ control, name: 'distance' }), units);
+  const formValues = useWatch({ control });
+  const distanceM = parseDistanceM(formValues.distance, units);
+  const durationSec = getDurationSec(formValues);
 
   function formatHint() {
     const speedKmh = calculateSpeedKmh(distanceM, durationSec);
@@ -29,7 +34,7 @@ export function RunDistanceField({ control, durationSec }) {
       label={t('summary.distance')}
       unit={getUnitLabel('distance', units)}
       hint={distanceM > 0 && durationSec !== null ? formatHint() : undefined}
-      validate={createDistanceRules(durationSec, units)}
+      validate={createDistanceRules(getDurationSec, units)}
     />
   );
 }

@@ -30,7 +30,7 @@ export function EditDistanceForm({ run, onDone }) {
       footer={<ActionButton label={t('common.save')} isLoading={isSaving} onPress={handleSave} />}
     >
       <AppText>{t('summary.editDistance.description')}</AppText>
-      <RunDistanceField control={control} durationSec={run.durationSec} />
+      <RunDistanceField control={control} getDurationSec={() => run.durationSec} />
     </SheetBody>
   );
 }

@@ -1,8 +1,7 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseLocalDate } from '@/domain/calendar';
+import { isInSameYear } from '@/domain/calendar';
 import { calculateSpeedKmh } from '@/domain/speed';
 import { AppText } from '@/shared/components/AppText';
 import { Metric } from '@/shared/components/Metric';
@@ -22,7 +21,7 @@ import { joinWithDots } from '@/shared/utils/formatWorkout';
 export function RunTotals({ run, children }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const isThisYear = isSameYear(parseLocalDate(run.localDate), parseLocalDate(useToday()));
+  const isThisYear = isInSameYear(run.localDate, useToday());
   const eyebrow = joinWithDots([
     formatDate(run.localDate, isThisYear ? 'shortWeekdayDayMonth' : 'dayMonthYear'),
     formatInstant(run.startedAt, 'time'),

@@ -5,6 +5,7 @@ import { getDistanceScale } from '@/domain/history/timeline';
 import { getSegmentDistanceM, getSegmentDurationSec } from '@/domain/segments';
 import { AppText } from '@/shared/components/AppText';
 import { useProfile } from '@/shared/hooks/useProfile';
+import { colors } from '@/shared/theme/tokens';
 import {
   formatDuration,
   formatIncline,
@@ -32,7 +33,13 @@ function SegmentRow({ segment, distanceScale }) {
         {duration}
       </AppText>
       {[speed.value, incline.text, distance.value].map((value, columnIndex) => (
-        <AppText key={columnIndex} variant="monoStrong" align="right" style={styles.column}>
+        <AppText
+          key={columnIndex}
+          variant="mono"
+          color={colors.textPrimary}
+          align="right"
+          style={styles.column}
+        >
           {value}
         </AppText>
       ))}
