@@ -6,7 +6,7 @@ import {
 } from './pageFunctions.mjs';
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844, deviceScaleFactor: 2 };
-const SMALL_VIEWPORT = { width: 320, height: 568, deviceScaleFactor: 2 };
+export const SMALL_VIEWPORT = { width: 320, height: 568, deviceScaleFactor: 2 };
 const MAX_FULL_HEIGHT = 2000;
 const LARGE_TEXT_SCALE = 1.3;
 

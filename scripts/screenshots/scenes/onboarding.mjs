@@ -1,3 +1,5 @@
+import { SMALL_VIEWPORT } from '../captureViewports.mjs';
+
 async function enterMetricBody({ enterText, pressControl }) {
   await enterText('Weight', '70');
   await enterText('Height', '175');
@@ -14,6 +16,12 @@ async function pickDate({ enterText, pressControl }, label, localDate) {
   await pressControl(`${label}:`);
   await enterText(label, localDate);
   await pressControl(`${label}:`);
+}
+
+/** Submits at the small size, where the form has to scroll to show its message. */
+async function submitInvalidGoal({ page, pressControl }) {
+  await page.setViewport(SMALL_VIEWPORT);
+  await pressControl('Build my plan');
 }
 
 export const scenes = [
@@ -38,7 +46,7 @@ export const scenes = [
       await captureScreen('onboarding-goal-race');
 
       await pressControl('Custom');
-      await pressControl('Build my plan');
+      await submitInvalidGoal(driver);
       await captureScreen('onboarding-goal-time-error');
       await enterText('Your time, hours', '3');
       await enterText('Your time, minutes', '45');
@@ -77,14 +85,16 @@ export const scenes = [
       await captureScreen('onboarding-fitness-beginner');
       await pressControl('Continue');
 
-      await pressControl('Build my plan');
+      await submitInvalidGoal(driver);
       await captureScreen('onboarding-goal-kind-error');
       await pressControl('Lose weight');
       await enterText('Weight to lose', '12');
       await captureScreen('onboarding-goal-weight');
       await enterText('Weight to lose', '60');
+      await submitInvalidGoal(driver);
       await captureScreen('onboarding-goal-too-fast');
       await enterText('Weight to lose', '600');
+      await submitInvalidGoal(driver);
       await captureScreen('onboarding-goal-too-large');
     },
   },

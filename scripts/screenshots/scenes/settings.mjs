@@ -25,7 +25,7 @@ export const scenes = [
       await captureScreen('settings-fitness');
       await pressControl('Save');
       await captureScreen('settings-fitness-restart');
-      await pressControl('Save and restart');
+      await pressControl('Restart my plan');
       await waitForText('Fitness saved');
       await captureScreen('settings-saved');
     },
@@ -46,6 +46,24 @@ export const scenes = [
       await pressControl('Save');
       await waitForText('661.0 lb');
       await captureScreen('settings-miles');
+    },
+  },
+  {
+    name: 'settings-states',
+    scenario: 'beginner',
+    expectedError: /no such table/,
+    async run({ callControl, captureScreen, pressControl, waitForText }) {
+      await pressControl('Settings');
+      await callControl('queryDatabase', "UPDATE Goal SET status = 'achieved'");
+      await pressControl('Goal');
+      await waitForText('New goal');
+      await captureScreen('settings-goal-new');
+      await pressControl('Back');
+
+      await callControl('queryDatabase', 'DROP TABLE FitnessBaseline');
+      await pressControl('Fitness');
+      await waitForText("Couldn't load this");
+      await captureScreen('settings-load-failed');
     },
   },
 ];

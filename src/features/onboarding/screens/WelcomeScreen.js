@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, marginBottom: space.small },
   // Fills the empty corner above the illustration's lowest bars.
   wordmark: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: space.small },
-  units: { marginTop: 0 },
+  units: { marginTop: 0, marginBottom: space.tiny },
   // The restore button has no outline, so its own padding serves as the margin below it.
   actions: { marginBottom: -space.stack },
 });

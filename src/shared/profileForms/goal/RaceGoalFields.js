@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
 import { getEarliestTargetDate } from '@/domain/goalLimits';
+import { calculateGoalPace } from '@/domain/goalPace';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
-import { calculateSpeedKmh } from '@/domain/speed';
 import { ChoiceChips } from '@/shared/components/ChoiceChips';
 import { ChoiceField } from '@/shared/components/form/ChoiceField';
 import { DateField } from '@/shared/components/form/DateField';
@@ -24,13 +24,14 @@ const GOAL_DISTANCES_M = [RACE_DISTANCES_M.half, RACE_DISTANCES_M.full];
 
 function RaceSummary({ goal, units }) {
   const { t } = useTranslation();
-  const speedKmh = calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec);
+  const race = { distanceM: goal.raceDistanceM, durationSec: goal.targetTimeSec };
+  const { speedKmh, treadmillSpeedKmh } = calculateGoalPace(race, units);
   return (
     <GoalSummary
       description={t('profile.goal.raceSummary', { time: formatDuration(goal.targetTimeSec) })}
       metrics={[
         { label: t('profile.goal.pace'), ...formatPace(speedKmh, units) },
-        { label: t('profile.goal.treadmillSpeed'), ...formatSpeed(speedKmh, units) },
+        { label: t('profile.goal.treadmillSpeed'), ...formatSpeed(treadmillSpeedKmh, units) },
       ]}
     />
   );
