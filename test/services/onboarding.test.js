@@ -22,6 +22,14 @@ describe('completeOnboarding', () => {
     expect(goals).toEqual([{ kind: 'weight', status: 'active', startDate: '2027-03-17' }]);
   });
 
+  it('ignores a second call', async () => {
+    const { services } = await launchOnboardedServices();
+
+    await services.profile.completeOnboarding(buildOnboardingAnswers({ goal: WEIGHT_GOAL }));
+
+    expect(await services.goal.getGoal()).toMatchObject({ kind: 'race' });
+  });
+
   it('leaves the database unchanged when any statement fails', async () => {
     const { platform, services } = await launchServices();
     await services.profile.getProfile();
