@@ -12,15 +12,24 @@ export function ListRow({
   title,
   description,
   detail,
-  color,
+  isDisabled = false,
+  color = isDisabled ? colors.textLabel : undefined,
   onPress,
   children,
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  const chevron = onPress && <ChevronRight color={colors.textLabel} size={iconSizes.medium} />;
+  const chevron = onPress && !isDisabled && (
+    <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+  );
   return (
-    <Container accessible onPress={onPress} style={styles.row} {...containerProps}>
+    <Container
+      accessible
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+      {...containerProps}
+    >
       {Icon && <Icon color={color ?? colors.textSecondary} size={iconSizes.medium} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
