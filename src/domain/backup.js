@@ -1,4 +1,4 @@
-// Ten years of a one-hour outdoor run every day take about 0.7 GB.
+// Ten years of a one-hour outdoor run every day take about 0.8 GB.
 export const MAX_BACKUP_SIZE_BYTES = 2e9;
 
 /** A restore that was refused for a reason that the user can act on. */

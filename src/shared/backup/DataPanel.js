@@ -29,11 +29,6 @@ export function DataPanel() {
     // Remounts the tabs, whose selected weeks and prefilled values belong to the replaced data.
     onRestore: () => navigation.reset({ routes: [{ name: 'Tabs' }] }),
   });
-  const unavailableRowProps = {
-    disabled: true,
-    color: colors.textLabel,
-    description: t('backup.rows.restoreUnavailable'),
-  };
 
   return (
     <>
@@ -42,8 +37,9 @@ export function DataPanel() {
         <ListRow
           icon={Download}
           title={t('backup.rows.restore')}
+          description={hasUnfinishedRun && t('backup.rows.restoreUnavailable')}
+          isDisabled={hasUnfinishedRun}
           onPress={startRestore}
-          {...(hasUnfinishedRun && unavailableRowProps)}
         />
         <ListRow
           icon={Trash}

@@ -34,14 +34,14 @@ describe('restore flow in Settings', () => {
     await pickFile(backupFile);
 
     expect(screen.getByText('Lose 4 kg')).toBeOnTheScreen();
-    expect(screen.getByText('Last run on 12 Mar 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Last run 12 Mar 2027')).toBeOnTheScreen();
     expect(screen.getByLabelText('Runs: 2')).toBeOnTheScreen();
   });
 
   it('warns about runs that are newer than the backup', async () => {
     await pickFile(backupFile);
 
-    expect(screen.getByText("You'll lose 1 run that is newer than this backup.")).toBeOnTheScreen();
+    expect(screen.getByText("You'll lose 1 newer run.")).toBeOnTheScreen();
   });
 
   it('keeps the data after Cancel', async () => {

@@ -1,18 +1,11 @@
-import Flag from 'lucide-react-native/icons/flag';
-import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 
+import { GOAL_SYMBOLS } from '@/shared/components/goalSymbols';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { MetricTiles } from '@/shared/components/MetricTiles';
-import { colors } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/formatDate';
 import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatDistance, formatNumber } from '@/shared/utils/formatQuantity';
-
-const GOAL_SYMBOLS = {
-  race: { icon: Flag, color: colors.brand },
-  weight: { icon: Flame, color: colors.caution },
-};
 
 /** Shows what the app or a backup holds. */
 export function DataSummaryPanel({ summary }) {
