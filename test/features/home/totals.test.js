@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { Circle } from 'react-native-svg';
 
 import { addPastRun } from '@test/helpers/addPastRun';
 import { setLocalTime, TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
@@ -13,6 +15,11 @@ function renderHome(arrange) {
 
 function getGauge(name) {
   return screen.getByRole('img', { name });
+}
+
+function getFillRatio(gauge) {
+  const { strokeDasharray, strokeDashoffset } = gauge.findAllByType(Circle).at(-1).props;
+  return 1 - strokeDashoffset / strokeDasharray[0];
 }
 
 describe('"No runs yet"', () => {
@@ -36,6 +43,15 @@ describe('calorie gauges', () => {
     expect(getGauge('Today: 387 of 412 kcal')).toBeOnTheScreen();
     expect(getGauge(/^This week: 387 of /)).toBeOnTheScreen();
     expect(getGauge(/^This month: 387 of /)).toBeOnTheScreen();
+  });
+
+  it('animate to the burned share of the target', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+    const app = await renderHome(addPastRun);
+
+    await app.act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(getFillRatio(getGauge(/^Today/))).toBeCloseTo(0.94);
   });
 
   it('show no target on a rest day', async () => {

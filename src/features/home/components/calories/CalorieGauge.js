@@ -17,9 +17,11 @@ const MAX_RING_SIZE = 92;
 // Five digits need a smaller font to fit the ring on a 320-point screen.
 const MIN_COMPACT_KCAL = 10000;
 
-function Arc({ color, gapLength }) {
+// Animated sets strokeDashoffset through `ref`, so both must reach the Circle unchanged.
+function Arc({ ref, color, strokeDashoffset }) {
   return (
     <Circle
+      ref={ref}
       cx={CENTRE}
       cy={CENTRE}
       r={RADIUS}
@@ -28,7 +30,7 @@ function Arc({ color, gapLength }) {
       strokeWidth={STROKE_WIDTH}
       strokeLinecap="round"
       strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-      strokeDashoffset={gapLength}
+      strokeDashoffset={strokeDashoffset}
       transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
     />
   );
@@ -44,9 +46,9 @@ function Ring({ ratio, color }) {
   });
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
-      <Arc color={applyOpacity(color, 0.16)} gapLength={0} />
+      <Arc color={applyOpacity(color, 0.16)} strokeDashoffset={0} />
       {/* An empty arc would still draw its round cap. */}
-      {ratio > 0 && <AnimatedArc color={color} gapLength={gapLength} />}
+      {ratio > 0 && <AnimatedArc color={color} strokeDashoffset={gapLength} />}
     </Svg>
   );
 }

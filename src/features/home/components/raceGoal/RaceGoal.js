@@ -1,15 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme/tokens';
 import { formatDate, formatDayAndMonth } from '@/shared/utils/formatDate';
-import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatDuration } from '@/shared/utils/formatQuantity';
 
 import { FooterRow } from '../FooterRow';
+import { GoalAchievedPanel } from '../GoalAchievedPanel';
 import { GoalOutcomePanel } from '../GoalOutcomePanel';
 import { SectionedPanel } from '../SectionedPanel';
 import { PredictionPrompt } from './PredictionPrompt';
@@ -17,16 +15,12 @@ import { PredictionSummary } from './PredictionSummary';
 
 function RaceOutcome({ goal, goalEffort, daysToRace }) {
   const { t } = useTranslation();
-  const { units } = useProfile();
   const today = useToday();
 
   if (goalEffort) {
     return (
-      <GoalOutcomePanel
-        icon={Trophy}
-        accent={colors.positive}
-        label={t('home.goal.achieved')}
-        title={formatGoalTitle(goal, units)}
+      <GoalAchievedPanel
+        goal={goal}
         description={t('home.raceGoal.achieved', {
           time: formatDuration(goalEffort.durationSec),
           date: formatDayAndMonth(goalEffort.localDate, today),
