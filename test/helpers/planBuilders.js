@@ -46,7 +46,7 @@ export function buildWeekOfDistance(
 }
 
 /** Returns builtWeek as it is stored after the runner covered `adherence` × each workout. */
-export function completeWeek(builtWeek, adherence) {
+function completeWeek(builtWeek, adherence) {
   const plannedDistanceM = sumTargetDistanceM(builtWeek.workouts);
   const state = adherence >= 0.7 ? 'done' : 'missed';
   return {

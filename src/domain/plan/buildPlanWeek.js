@@ -93,8 +93,9 @@ export function buildStartingWeek(inputs, { startDate, weekNumber }) {
 }
 
 function chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance }) {
-  if (phase !== 'build')
+  if (phase !== 'build') {
     return createVolume(phase, getPreTaperDistanceM(previousWeek), volumeShare);
+  }
   const volume = calculateNextVolume(previousWeek);
   return keepsDistance && volume.distanceM < previousWeek.fullDistanceM
     ? createVolume('kept', previousWeek.fullDistanceM)

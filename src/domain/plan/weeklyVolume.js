@@ -17,7 +17,7 @@ const FIRST_WEEK_LIMITS_M = { min: 15000, max: 60000 };
 const GROWTH_FACTOR = 1.1;
 const REDUCTION_FACTOR = 0.8;
 // The reasons with which the weekly rule can give less than the previous week's plan.
-const SHRINKING_REASONS = ['increase', 'noRuns', 'floor'];
+const SHRINKING_REASONS = ['belowPlan', 'noRuns', 'floor'];
 
 export function createVolume(reason, basisDistanceM, factor = 1) {
   return { reason, basisDistanceM, distanceM: roundPlanDistance(basisDistanceM * factor) };
@@ -35,6 +35,7 @@ function applyWeeklyRule({ plannedDistanceM, actualDistanceM }) {
   const increase = createVolume('increase', actualDistanceM, GROWTH_FACTOR);
   const upperBound = createVolume('limitedIncrease', plannedDistanceM, GROWTH_FACTOR);
   const lowerBound = createVolume('overshoot', actualDistanceM, REDUCTION_FACTOR);
+  if (increase.distanceM < plannedDistanceM) return { ...increase, reason: 'belowPlan' };
   if (lowerBound.distanceM > upperBound.distanceM) return lowerBound;
   return increase.distanceM > upperBound.distanceM ? upperBound : increase;
 }

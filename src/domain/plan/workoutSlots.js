@@ -62,7 +62,7 @@ function limitLongRun([firstSlot, ...otherSlots], { goal, volumeShare, distanceM
   return slots.length >= MIN_WORKOUT_COUNT_FOR_SHARE ? limitLongRunShare(slots, distanceM) : slots;
 }
 
-/** @returns {Slot[]} */
+/** @returns {Slot[]} In the order of sortDaysByPriority, so the first is on the long run's day. */
 export function createSlots(outline, workoutCount) {
   const days = sortDaysByPriority(outline.days);
   const slots = chooseWorkoutTypes(outline, workoutCount).map((type, index) =>

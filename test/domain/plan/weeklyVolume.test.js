@@ -20,7 +20,7 @@ describe('the first week', () => {
 
 describe('the weekly rule', () => {
   it.each([
-    [20000, 10000, 11000, 'increase'],
+    [20000, 10000, 11000, 'belowPlan'],
     [20000, 20000, 22000, 'increase'],
     [20000, 25000, 22000, 'limitedIncrease'],
     [20000, 30000, 24000, 'overshoot'],
@@ -40,7 +40,7 @@ describe('the weekly rule', () => {
   it.each([
     [0, 20000, 'firstFullWeek'],
     [7000, 20000, 'firstFullWeek'],
-    [6999, 7700, 'increase'],
+    [6999, 7700, 'belowPlan'],
     [30000, 24000, 'overshoot'],
   ])(
     'follows %d m run in a short first week of 10 of 20 km with %d m (%s)',
@@ -70,7 +70,7 @@ describe('canKeepLastWeekDistance', () => {
   const shrunkWeek = {
     state: 'current',
     phase: 'build',
-    volumeReason: 'increase',
+    volumeReason: 'belowPlan',
     fullDistanceM: 11000,
     previousFullDistanceM: 20000,
   };

@@ -56,7 +56,7 @@ describe('the current week', () => {
   it('says that an undone workout of an earlier day is still to do', async () => {
     await renderPlanTab({ arrange: (app) => setLocalTime(app, '2027-03-16T07:00') });
 
-    expect(screen.getByText('Monday · Still to do')).toBeOnTheScreen();
+    expect(screen.getByText('Monday · To do')).toBeOnTheScreen();
   });
 
   it('says that a week that starts on Friday is short', async () => {

@@ -26,7 +26,7 @@ describe('closeElapsedWeeks', () => {
     expect(await app.services.plan.getCurrentWeek()).toMatchObject({
       weekNumber: 2,
       plannedDistanceM: 11000,
-      volumeReason: 'increase',
+      volumeReason: 'belowPlan',
       basisDistanceM: 10000,
     });
   });

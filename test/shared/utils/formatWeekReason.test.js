@@ -12,7 +12,8 @@ describe('formatWeekReason', () => {
   it.each([
     ['start', 'Your starting distance, based on your fitness.'],
     ['firstFullWeek', 'Your first full week, at your starting distance.'],
-    ['increase', 'You ran 40.0 km last week, so this week is 10% more than that.'],
+    ['increase', 'You ran 40.0 km last week, so this week adds 10%.'],
+    ['belowPlan', 'You ran 40.0 km last week, less than planned, so this week is that plus 10%.'],
     [
       'limitedIncrease',
       "You beat last week's plan of 40.0 km, so this week adds a safe 10% to it.",
@@ -36,7 +37,7 @@ describe('formatWeekReason', () => {
     const week = { ...WEEK, state: 'closed', volumeReason: 'increase' };
 
     expect(formatWeekReason(week, 'mi')).toBe(
-      'You ran 24.9 mi the week before, so this week was 10% more than that.',
+      'You ran 24.9 mi the week before, so this week added 10%.',
     );
   });
 });

@@ -12,8 +12,8 @@ import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { useToday } from '@/shared/hooks/useToday';
 
-import { formatDayName } from './formatDayName';
 import { usePlanWeek } from '../hooks/usePlanWeek';
+import { formatDayName } from '../utils/formatDayName';
 
 function MoveTargetRow({ target: { localDate, dayWorkouts }, onPress }) {
   const { t } = useTranslation();

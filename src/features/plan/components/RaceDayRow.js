@@ -9,7 +9,7 @@ import { colors } from '@/shared/theme/tokens';
 import { formatDistance, formatPace } from '@/shared/utils/formatQuantity';
 import { formatRaceName, joinWithDots } from '@/shared/utils/formatWorkout';
 
-import { formatDayName } from './formatDayName';
+import { formatDayName } from '../utils/formatDayName';
 
 export function RaceDayRow({ goal: { targetDate, raceDistanceM, targetTimeSec } }) {
   const { t } = useTranslation();

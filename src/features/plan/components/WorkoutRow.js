@@ -13,8 +13,8 @@ import { colors, iconSizes, space, workoutColors } from '@/shared/theme/tokens';
 import { formatDistance, formatIncline, formatSpeed } from '@/shared/utils/formatQuantity';
 import { formatWorkoutTitle, joinWithDots } from '@/shared/utils/formatWorkout';
 
-import { formatDayName } from './formatDayName';
-import { getStatusTag } from './statusTag';
+import { formatDayName } from '../utils/formatDayName';
+import { getStatusTag } from '../utils/statusTag';
 
 export function WorkoutRow({ workout }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function WorkoutRow({ workout }) {
   const { type, state, localDate } = workout;
   const isOverdue = isWorkoutOpen(workout) && localDate < today;
   const statusTag = getStatusTag(workout);
-  const eyebrow = joinWithDots([formatDayName(localDate, today), isOverdue && t('plan.stillToDo')]);
+  const eyebrow = joinWithDots([formatDayName(localDate, today), isOverdue && t('plan.overdue')]);
   const title = formatWorkoutTitle(workout, units);
   const metrics = joinWithDots([
     formatDistance(workout.targetDistanceM, units).text,

@@ -8,10 +8,10 @@ import { Tag } from '@/shared/components/Tag';
 import { TopBar } from '@/shared/components/TopBar';
 
 import { MoveWorkoutButton } from '../components/MoveWorkoutButton';
-import { getStatusTag } from '../components/statusTag';
 import { WorkoutAction } from '../components/WorkoutAction';
 import { WorkoutOverview } from '../components/WorkoutOverview';
 import { useWorkout } from '../hooks/useWorkout';
+import { getStatusTag } from '../utils/statusTag';
 
 function TopBarAccessory({ workout }) {
   const statusTag = getStatusTag(workout);

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
-import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
+import { Panel } from '@/shared/components/Panel';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
-import { colors, iconSizes, space } from '@/shared/theme/tokens';
+import { colors, iconSizes, radii, space } from '@/shared/theme/tokens';
+import { formatDistance } from '@/shared/utils/formatQuantity';
 import { formatWeekReason } from '@/shared/utils/formatWeekReason';
 
 function getTrendIcon({ fullDistanceM, previousFullDistanceM }) {
@@ -19,11 +20,25 @@ function getTrendIcon({ fullDistanceM, previousFullDistanceM }) {
   return { Icon: Info, color: colors.info };
 }
 
-/** Says why `week` has its distance and, if the weekly rule shrank it, offers to undo that. */
-export function WeekReason({ week }) {
+// Not an ActionButton, whose single line would cut this label off at large text sizes.
+function KeepDistanceButton({ distanceM }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const { save, isSaving } = useServiceMutation(({ plan }) => plan.keepLastWeekDistance());
+  const { save } = useServiceMutation(({ plan }) => plan.keepLastWeekDistance());
+
+  return (
+    <Panel onPress={save} style={styles.button}>
+      <AppText variant="bodyStrong" align="center">
+        {t('plan.keepDistance')}
+      </AppText>
+      <AppText variant="mono">{formatDistance(distanceM, units).text}</AppText>
+    </Panel>
+  );
+}
+
+/** Says why `week` has its distance and, if the weekly rule shrank it, offers to undo that. */
+export function WeekReason({ week }) {
+  const { units } = useProfile();
   const { Icon, color } = getTrendIcon(week);
 
   return (
@@ -35,13 +50,7 @@ export function WeekReason({ week }) {
         </AppText>
       </View>
       {canKeepLastWeekDistance(week) && (
-        <ActionButton
-          variant="outlined"
-          size="minimum"
-          label={t('plan.keepDistance')}
-          isLoading={isSaving}
-          onPress={save}
-        />
+        <KeepDistanceButton distanceM={week.previousFullDistanceM} />
       )}
     </View>
   );
@@ -51,4 +60,11 @@ const styles = StyleSheet.create({
   container: { gap: space.medium, marginTop: space.tiny },
   row: { flexDirection: 'row', gap: space.stack },
   sentence: { flex: 1 },
+  button: {
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: space.small,
+    borderRadius: radii.row,
+    backgroundColor: colors.surfaceVariant,
+  },
 });

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
-import X from 'lucide-react-native/icons/x';
 
 import { isWorkoutOpen } from '@/domain/plan/workoutState';
 import { i18n } from '@/shared/i18n/i18n';
@@ -8,7 +7,7 @@ import { colors } from '@/shared/theme/tokens';
 
 const TAG_APPEARANCES = {
   done: { icon: Check, color: colors.positive },
-  missed: { icon: X, color: colors.textSecondary },
+  missed: { color: colors.textSecondary },
   inProgress: { icon: Play, color: colors.textPrimary },
 };
 
