@@ -6,6 +6,7 @@ import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 
 const MAX_LOCAL_DATE = '9999-12-31';
 
+/** Without toDate, sums every run from fromDate on. */
 export function selectRunTotals(connection, { fromDate, toDate = MAX_LOCAL_DATE }) {
   return connection.getFirstAsync(
     `SELECT COUNT(*) AS runCount, TOTAL(distanceM) AS distanceM, TOTAL(kcal) AS kcal

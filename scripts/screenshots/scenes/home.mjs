@@ -90,15 +90,13 @@ export const scenes = [
     scenario: 'weight-goal',
     async run(driver) {
       const { captureScreen, enterText, pressControl } = driver;
-      await relaunch(driver, {
-        statements: ["REPLACE INTO WeighIn VALUES ('2027-03-08', 92.1), ('2027-03-15', 91.6)"],
-      });
+      await driver.waitForText('Calories burned');
       await captureScreen('home-weight-goal');
       await pressControl('Log weight');
       await captureScreen('home-weigh-in-sheet');
       await enterText('Weight', '9');
       await pressControl('Save');
-      await pressControl('Delete the weigh-in of 15 March');
+      await pressControl('Delete the weigh-in');
       await captureScreen('home-weigh-in-error');
 
       await relaunch(driver, { statements: ["UPDATE Goal SET targetDate = '2027-03-14'"] });

@@ -13,7 +13,7 @@ const MAX_HISTORY_WEIGH_IN_COUNT = 180;
 /** Derives the profile's weight and the goal's start weight from the weigh-ins. */
 async function propagateWeighInChange(transaction) {
   const [latestWeighIn] = await selectLatestWeighIns(transaction, 1);
-  if (!latestWeighIn) throw new RangeError('WeighIn must keep at least one row');
+  if (!latestWeighIn) throw new RangeError('the only WeighIn row cannot be deleted');
   await updateProfile(transaction, { weightKg: latestWeighIn.weightKg });
 
   const goal = await selectCurrentGoal(transaction);
