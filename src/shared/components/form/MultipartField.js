@@ -23,7 +23,6 @@ export function MultipartField({ control, name, validate, deps, label, hint, par
           <NumberInput
             key={partName}
             isInteger
-            isNarrow={partNames.length > 2}
             label={t(`forms.parts.${partName}`, { label })}
             unit={t(`units.${partName}`)}
             value={value[partName]}

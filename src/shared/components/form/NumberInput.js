@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { NumberTextInput } from './NumberTextInput';
 
 /** A boxed number input with its unit. `label` is what a screen reader says. */
-export function NumberInput({ label, unit, isNarrow, hasError, onBlur, style, ...inputProps }) {
+export function NumberInput({ label, unit, hasError, onBlur, style, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -29,11 +29,11 @@ export function NumberInput({ label, unit, isNarrow, hasError, onBlur, style, ..
         accessibilityHint={unit}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, isNarrow && styles.narrowInput]}
+        style={styles.input}
         {...inputProps}
       />
       {unit && (
-        <View aria-hidden style={[styles.unit, isNarrow && styles.narrowUnit]}>
+        <View aria-hidden style={styles.unit}>
           <AppText variant="noteStrong" color={colors.textSecondary}>
             {unit}
           </AppText>
@@ -69,7 +69,4 @@ const styles = StyleSheet.create({
   },
   // Overlays the input, so that a tap on the unit focuses it too.
   unit: { position: 'absolute', right: space.medium, pointerEvents: 'none' },
-  // Keeps '45' clear of 'min' in a third of a 320-point screen with large text.
-  narrowInput: { paddingHorizontal: space.stack },
-  narrowUnit: { right: space.small },
 });
