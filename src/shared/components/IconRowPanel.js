@@ -17,6 +17,7 @@ export function IconRowPanel({
   isHighlighted = false,
   eyebrow,
   title,
+  titleVariant = 'rowTitle',
   titleAccessory,
   metrics,
   description,
@@ -35,7 +36,7 @@ export function IconRowPanel({
           </AppText>
         )}
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" style={styles.title}>
+          <AppText variant={titleVariant} style={styles.title}>
             {title}
           </AppText>
           {titleAccessory}
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.small,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
 });
