@@ -6,7 +6,8 @@ function pickFile() {
     input.addEventListener('cancel', () => resolve(null));
     input.addEventListener('change', () => {
       const [file] = input.files;
-      resolve({ name: file.name, sizeBytes: file.size, loadBytes: () => file.arrayBuffer() });
+      const loadBytes = async () => new Uint8Array(await file.arrayBuffer());
+      resolve({ name: file.name, sizeBytes: file.size, loadBytes });
     });
     input.click();
   });

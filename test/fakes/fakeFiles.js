@@ -29,7 +29,7 @@ export function createFakeFiles(sqlJs) {
     pickFile: async () => pickerResult,
     async copyToCache({ name, loadBytes }) {
       await clearCache();
-      return createCacheFile(name, new Uint8Array(await loadBytes()));
+      return createCacheFile(name, await loadBytes());
     },
     readFirstBytes: (file, byteCount) => file.getBytes().subarray(0, byteCount),
     getSizeBytes: (file) => file.getBytes().length,

@@ -15,7 +15,7 @@ const MIGRATIONS = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export class NewerSchemaError extends Error {
+class NewerSchemaError extends Error {
   name = 'NewerSchemaError';
 
   constructor(schemaVersion) {

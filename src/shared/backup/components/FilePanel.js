@@ -1,35 +1,20 @@
 import File from 'lucide-react-native/icons/file';
 import FileX from 'lucide-react-native/icons/file-x';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/shared/components/AppText';
-import { IconDisc } from '@/shared/components/IconDisc';
-import { Panel } from '@/shared/components/Panel';
-import { colors, radii, space } from '@/shared/theme/tokens';
+import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { colors } from '@/shared/theme/tokens';
 import { formatFileSize } from '@/shared/utils/formatFileSize';
 
 export function FilePanel({ file: { name, sizeBytes }, isRejected }) {
-  const accent = isRejected ? colors.caution : colors.info;
   return (
-    <Panel accessible accent={accent} style={styles.panel}>
-      <IconDisc isFilled icon={isRejected ? FileX : File} color={accent} />
-      <View style={styles.texts}>
-        <AppText variant="noteStrong">{name}</AppText>
-        {Number.isFinite(sizeBytes) && (
-          <AppText variant="mono">{formatFileSize(sizeBytes)}</AppText>
-        )}
-      </View>
-    </Panel>
+    <IconRowPanel
+      accessible
+      isHighlighted
+      icon={isRejected ? FileX : File}
+      color={isRejected ? colors.caution : colors.info}
+      title={name}
+      titleVariant="noteStrong"
+      metrics={Number.isFinite(sizeBytes) && formatFileSize(sizeBytes)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    padding: space.medium,
-    borderRadius: radii.row,
-  },
-  texts: { flex: 1 },
-});

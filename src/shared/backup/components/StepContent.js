@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,16 +6,17 @@ import { AccessibilityInfo } from 'react-native';
 
 import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup';
 import { AppText } from '@/shared/components/AppText';
+import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { ListPanel } from '@/shared/components/ListPanel';
 import { ListRow } from '@/shared/components/ListRow';
 import { SheetBody } from '@/shared/components/sheet/SheetBody';
+import { colors } from '@/shared/theme/tokens';
 import { formatFileSize } from '@/shared/utils/formatFileSize';
 
 import { DataSummaryPanel } from './DataSummaryPanel';
 import { FilePanel } from './FilePanel';
 import { StepButtons } from './StepButtons';
 import { StepProgress } from './StepProgress';
-import { WarningPanel } from './WarningPanel';
 
 export function StepContent({ step, title, onCancel }) {
   const { t } = useTranslation();
@@ -30,7 +32,17 @@ export function StepContent({ step, title, onCancel }) {
   // The warning is in the footer, so that it cannot scroll out of view on a small screen.
   const footer = step.onConfirm && (
     <>
-      {step.warning && <WarningPanel text={step.warning} />}
+      {step.warning && (
+        <IconRowPanel
+          accessible
+          isHighlighted
+          role="alert"
+          icon={TriangleAlert}
+          color={colors.caution}
+          title={step.warning}
+          titleVariant="noteStrong"
+        />
+      )}
       <StepButtons step={step} onCancel={onCancel} />
     </>
   );
