@@ -1,5 +1,7 @@
 // Values are stored in metres, km/h and kg. `units` is the profile's display choice: 'km' or 'mi'.
 
+import { roundToDecimals } from './math';
+
 export const METRES_PER_KM = 1000;
 export const METRES_PER_MILE = 1609.344;
 export const MS_PER_SECOND = 1000;
@@ -32,6 +34,11 @@ export function fromDisplaySpeed(displaySpeed, units) {
 
 export function toDisplayWeight(weightKg, units) {
   return units === 'mi' ? weightKg / KG_PER_POUND : weightKg;
+}
+
+/** Rounds to the one decimal that a weight is shown and typed with. */
+export function toRoundedDisplayWeight(weightKg, units) {
+  return roundToDecimals(toDisplayWeight(weightKg, units), 1);
 }
 
 export function fromDisplayWeight(displayWeight, units) {

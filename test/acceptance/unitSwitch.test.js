@@ -39,7 +39,9 @@ async function openIntervalsInMiles() {
 function findMetricTexts() {
   return [
     ...screen.queryAllByText(METRIC_UNIT_PATTERN).map(({ props }) => String(props.children)),
-    ...screen.queryAllByLabelText(METRIC_UNIT_PATTERN).map(({ props }) => props['aria-label']),
+    ...screen
+      .queryAllByLabelText(METRIC_UNIT_PATTERN)
+      .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel),
   ];
 }
 

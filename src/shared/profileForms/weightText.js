@@ -1,9 +1,8 @@
-import { roundToDecimals } from '@/domain/math';
-import { fromDisplayWeight, toDisplayWeight } from '@/domain/units';
+import { fromDisplayWeight, toRoundedDisplayWeight } from '@/domain/units';
 import { parseDecimal } from '@/shared/utils/parseInput';
 
 export function toWeightText(weightKg, units) {
-  return String(roundToDecimals(toDisplayWeight(weightKg, units), 1));
+  return String(toRoundedDisplayWeight(weightKg, units));
 }
 
 /** Returns null when `text` is not a number. */

@@ -1,5 +1,4 @@
-import { roundToDecimals } from '@/domain/math';
-import { splitDuration, toDisplayWeight } from '@/domain/units';
+import { splitDuration, toRoundedDisplayWeight } from '@/domain/units';
 import { i18n } from '@/shared/i18n/i18n';
 
 import { formatDuration, getUnitLabel } from './formatQuantity';
@@ -14,7 +13,7 @@ export function formatTargetTime(targetTimeSec) {
 
 /** Returns '4 kg' or '4.5 kg'. */
 export function formatWeightLoss(lossKg, units) {
-  return `${roundToDecimals(toDisplayWeight(lossKg, units), 1)} ${getUnitLabel('weight', units)}`;
+  return `${toRoundedDisplayWeight(lossKg, units)} ${getUnitLabel('weight', units)}`;
 }
 
 /** Returns 'Sub-4:00 marathon' or 'Lose 4 kg'. */

@@ -1,8 +1,7 @@
 // Each function returns a react-hook-form `validate` rule, which yields true or the error message.
 
-import { roundToDecimals } from '@/domain/math';
 import { getDisplaySpeedLimits, INCLINE_LIMITS_PCT } from '@/domain/speed';
-import { toDisplayWeight } from '@/domain/units';
+import { toRoundedDisplayWeight } from '@/domain/units';
 import { WEIGHT_LIMITS_KG } from '@/domain/weight';
 import { i18n } from '@/shared/i18n/i18n';
 
@@ -56,8 +55,8 @@ export function createInclineRule() {
 
 export function createWeightRule(units) {
   // Rounded to the decimal that a weight is shown with, so that every stored weight is valid.
-  const min = roundToDecimals(toDisplayWeight(WEIGHT_LIMITS_KG.min, units), 1);
-  const max = roundToDecimals(toDisplayWeight(WEIGHT_LIMITS_KG.max, units), 1);
+  const min = toRoundedDisplayWeight(WEIGHT_LIMITS_KG.min, units);
+  const max = toRoundedDisplayWeight(WEIGHT_LIMITS_KG.max, units);
   const unit = getUnitLabel('weight', units);
   return createNumberRule({
     min,

@@ -8,8 +8,7 @@ import {
   MIN_LOSS_KG,
   TARGET_TIME_LIMITS_HOURS,
 } from '@/domain/goalLimits';
-import { roundToDecimals } from '@/domain/math';
-import { SECONDS_PER_HOUR, toDisplayWeight } from '@/domain/units';
+import { SECONDS_PER_HOUR, toDisplayWeight, toRoundedDisplayWeight } from '@/domain/units';
 import { i18n } from '@/shared/i18n/i18n';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatWeightLoss } from '@/shared/utils/formatGoal';
@@ -25,7 +24,7 @@ function toDisplayMaximum(lossKg, units) {
 /** `body` is the `{ weightKg, heightCm }` that the loss starts from. */
 export function createTargetLossRule(body, units) {
   const unit = getUnitLabel('weight', units);
-  const min = roundToDecimals(toDisplayWeight(MIN_LOSS_KG, units), 1);
+  const min = toRoundedDisplayWeight(MIN_LOSS_KG, units);
   const max = toDisplayMaximum(getMaxHealthyLossKg(body), units);
   const rangeMessage = i18n.t('profile.goal.lossTooSmall', { min, unit });
   const validateMinimum = createNumberRule({ min, max: Infinity, rangeMessage });
