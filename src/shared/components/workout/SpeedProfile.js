@@ -27,8 +27,11 @@ function buildBars(steps, minSpeedKmh, maxSpeedKmh) {
   }));
 }
 
-/** Draws a workout as bars: width is time, height is speed. currentStepIndex marks a position. */
-export function SpeedProfile({ steps, color, height, currentStepIndex }) {
+/**
+ * Draws a workout as bars: width is time, height is speed. currentStepIndex marks a position, and
+ * stepProgress, from 0 to 1, fills that step's bar.
+ */
+export function SpeedProfile({ steps, color, height, currentStepIndex, stepProgress = 0 }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const scaleY = useAnimatedNumber(1, { useNativeDriver: true });
@@ -65,8 +68,13 @@ export function SpeedProfile({ steps, color, height, currentStepIndex }) {
             height: height * heightRatio,
             borderRadius: radii.bar,
             backgroundColor: getBarColor(stepIndex),
+            overflow: 'hidden',
           }}
-        />
+        >
+          {stepIndex === currentStepIndex && (
+            <View style={{ flex: 1, width: `${stepProgress * 100}%`, backgroundColor: color }} />
+          )}
+        </View>
       ))}
     </Animated.View>
   );
