@@ -1,19 +1,4 @@
-/** Opens Run Setup for today's workout. */
-async function openWorkoutSetup({ pressControl, waitForText }) {
-  await pressControl('Start');
-  await waitForText('Ready to run?');
-}
-
-async function openFreeRunSetup({ pressControl, waitForText }) {
-  await pressControl('New run');
-  await pressControl('Free run');
-  await waitForText('Ready to run?');
-}
-
-async function startRun({ pressControl, waitForText }) {
-  await pressControl('Start');
-  await waitForText('Hold to finish');
-}
+import { openFreeRunSetup, openWorkoutSetup, startRun } from '../runActions.mjs';
 
 export const scenes = [
   {
@@ -104,6 +89,7 @@ export const scenes = [
       const { pressControl, enterText, callControl, captureScreen } = driver;
       await openFreeRunSetup(driver);
       await startRun(driver);
+      await callControl('advanceClock', 754);
       await captureScreen('live-run-free');
       await pressControl('Speed:');
       await enterText('Speed', '24.8');

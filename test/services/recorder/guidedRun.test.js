@@ -1,16 +1,16 @@
+import { findWorkout, launchTwentyKmPlan } from '@test/helpers/planScenarios';
 import {
   getLiveRun,
   recordTreadmillRun,
   relaunchServices,
   startTreadmillRun,
 } from '@test/helpers/recordRun';
-import { launchOnboardedServices } from '@test/helpers/testServices';
 
 /** Launches on a Monday whose week has 6 × 400 m on Thursday. */
 async function launchWithIntervals(units) {
-  const app = await launchOnboardedServices({ units, fitness: { longestRunMin: 50 } });
-  const { workouts } = await app.services.plan.getCurrentWeek();
-  return { app, workoutId: workouts.find((workout) => workout.type === 'interval').id };
+  const app = await launchTwentyKmPlan({ units });
+  const { id: workoutId } = await findWorkout(app, 'interval');
+  return { app, workoutId };
 }
 
 describe('starting from a workout', () => {

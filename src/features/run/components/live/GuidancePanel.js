@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,64 +6,11 @@ import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { AppText } from '@/shared/components/AppText';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { Panel } from '@/shared/components/Panel';
-import { Touchable } from '@/shared/components/Touchable';
-import { useProfile } from '@/shared/hooks/useProfile';
-import { useServices } from '@/shared/hooks/useServices';
-import { colors, iconSizes, radii, space, touchSizes, workoutColors } from '@/shared/theme/tokens';
-import { formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { colors, space, workoutColors } from '@/shared/theme/tokens';
 
 import { StepCountdown } from './StepCountdown';
+import { StepFooter } from './StepFooter';
 import { WorkoutPosition } from './WorkoutPosition';
-
-const SKIP_HIT_SLOP = { top: touchSizes.running - touchSizes.minimum };
-
-/** `caption`, then the step's speed on a treadmill or its pace outdoors. */
-function StepTarget({ caption, step }) {
-  const { units } = useProfile();
-  const formatTarget = useLiveRun((run) => run.mode) === 'outdoor' ? formatPace : formatSpeed;
-  return (
-    <AppText variant="note">
-      {`${caption} `}
-      <AppText variant="noteStrong">
-        {joinWithDots([formatTarget(step.speedKmh, units).text])}
-      </AppText>
-    </AppText>
-  );
-}
-
-function StepFooter({ step }) {
-  const { t } = useTranslation();
-  const { recorder } = useServices();
-  const isOutdoor = useLiveRun((run) => run.mode === 'outdoor');
-  const nextStep = useLiveRun((run) => run.guidance.nextStep);
-  return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        {isOutdoor && <StepTarget caption={t('run.guidance.target')} step={step} />}
-        {nextStep ? (
-          <StepTarget
-            caption={t('run.guidance.next', {
-              step: t(`workout.steps.${nextStep.kind}`).toLowerCase(),
-            })}
-            step={nextStep}
-          />
-        ) : (
-          <AppText variant="note">{t('run.guidance.lastStep')}</AppText>
-        )}
-      </View>
-      <Touchable
-        aria-label={t('run.guidance.skipStep')}
-        hitSlop={SKIP_HIT_SLOP}
-        onPress={recorder.skipStep}
-        style={styles.skipButton}
-      >
-        <AppText variant="noteStrong">{t('run.guidance.skip')}</AppText>
-        <SkipForward color={colors.textPrimary} size={iconSizes.small} />
-      </Touchable>
-    </View>
-  );
-}
 
 function CurrentStepPanel({ step, hasProfile }) {
   const { t } = useTranslation();
@@ -122,15 +68,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   headingAboveProfile: { marginBottom: space.stack },
   texts: { flex: 1 },
-  // Extends over the panel's padding, so that the target is wide and the label stays aligned.
-  skipButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.tiny,
-    minHeight: touchSizes.minimum,
-    paddingLeft: space.small,
-    paddingRight: space.card,
-    marginRight: -space.card,
-    borderRadius: radii.control,
-  },
 });

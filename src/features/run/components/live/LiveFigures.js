@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { toDisplayDistance } from '@/domain/units';
 import { useIsRunPaused, useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { AppText } from '@/shared/components/AppText';
 import { Metric } from '@/shared/components/Metric';
@@ -15,17 +16,30 @@ import {
   getUnitLabel,
 } from '@/shared/utils/formatQuantity';
 
-const MAX_LARGE_COLUMN_COUNT = 3;
-const MIN_COLUMN_SHARE_PCT = 80;
+// A minimum width keeps a figure in position as it gains digits, and still lets '5:00:00' fit.
+const FIGURE_LAYOUTS = {
+  row: { variant: 'figure', style: { flexGrow: 1, minWidth: '26%' } },
+  smallRow: { variant: 'monoLarge', style: { flexGrow: 1, minWidth: '15%' } },
+  twoColumns: { variant: 'figure', style: { width: '50%' } },
+  large: { variant: 'figureLarge', style: { width: '50%' } },
+};
+const LARGE_TIME_PROPS = { variant: 'figureHuge', style: { width: '100%' } };
+
+// A third digit before the decimal point would not fit at the large size.
+const MAX_LARGE_DISTANCE = 99.99;
 
 /** Re-renders only when the text that `formatValue(run)` returns changes. */
-function LiveFigure({ describeValue, formatValue, label, unit, variant, style }) {
+function LiveFigure({ describeValue, formatValue, label, unit, variant, style, labelStyle }) {
   const value = useLiveRun(formatValue);
   const color = useIsRunPaused() ? colors.textLabel : colors.textPrimary;
   return (
-    <View accessible aria-label={describeValue(value)} style={[styles.figure, style]}>
-      <Metric variant={variant} color={color} value={value} unit={unit} />
-      {label && <AppText variant="label">{label}</AppText>}
+    <View accessible aria-label={describeValue(value)} style={style}>
+      <Metric align="center" variant={variant} color={color} value={value} unit={unit} />
+      {label && (
+        <AppText variant="label" align="center" style={labelStyle}>
+          {label}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -34,9 +48,17 @@ export function LiveDistance({ isLarge }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const unit = getUnitLabel('distance', units);
-  const sizeProps = isLarge
-    ? { variant: 'figureHero', label: t(`run.live.distanceUnits.${units}`) }
-    : { variant: 'figureHuge', unit };
+  const fitsLargeSize = useLiveRun(
+    (run) => toDisplayDistance(run.distanceM, units) <= MAX_LARGE_DISTANCE,
+  );
+  const sizeProps =
+    isLarge && fitsLargeSize
+      ? {
+          variant: 'figureHero',
+          label: t(`run.live.distanceUnits.${units}`),
+          labelStyle: styles.heroLabel,
+        }
+      : { variant: 'figureHuge', unit };
   return (
     <LiveFigure
       formatValue={(run) => formatRunDistance(run.distanceM, units).value}
@@ -46,8 +68,8 @@ export function LiveDistance({ isLarge }) {
   );
 }
 
-/** Time, average pace, calories and, outdoors, the current speed, in columnCount columns. */
-export function LiveFigureGrid({ columnCount }) {
+/** Time, average pace, outdoor speed and calories. `layout` is a key of FIGURE_LAYOUTS. */
+export function LiveFigureGrid({ layout }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const isOutdoor = useLiveRun((run) => run.mode === 'outdoor');
@@ -58,6 +80,7 @@ export function LiveFigureGrid({ columnCount }) {
       label: t('run.time'),
       formatValue: (run) => formatDuration(run.durationSec),
       describeValue: (value) => t('run.live.spoken.time', { value }),
+      ...(layout === 'large' && LARGE_TIME_PROPS),
     },
     {
       label: t('run.live.averagePace', { unit: paceUnit }),
@@ -66,7 +89,8 @@ export function LiveFigureGrid({ columnCount }) {
     },
     isOutdoor && {
       label: t('run.live.currentSpeed', { unit: speedUnit }),
-      formatValue: (run) => formatSpeed(run.speedKmh, units).value,
+      formatValue: (run) =>
+        run.signal === 'good' ? formatSpeed(run.speedKmh, units).value : t('run.live.unknownSpeed'),
       describeValue: (value) => t('run.live.spoken.currentSpeed', { value, unit: speedUnit }),
     },
     {
@@ -75,20 +99,24 @@ export function LiveFigureGrid({ columnCount }) {
       describeValue: (value) => t('run.live.spoken.calories', { value }),
     },
   ].filter(Boolean);
-  const variant = columnCount > MAX_LARGE_COLUMN_COUNT ? 'monoLarge' : 'figure';
-  // Below an equal share, so that a long value can widen its column.
-  const cellStyle = { flexGrow: 1, minWidth: `${MIN_COLUMN_SHARE_PCT / columnCount}%` };
 
   return (
     <View style={styles.grid}>
       {figures.map((figure) => (
-        <LiveFigure key={figure.label} variant={variant} style={cellStyle} {...figure} />
+        <LiveFigure key={figure.label} {...FIGURE_LAYOUTS[layout]} {...figure} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { alignItems: 'center' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.stack },
+  // Reaches into the gutter, so that three long figures fit one row at 320 points.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.medium,
+    marginHorizontal: -space.medium,
+  },
+  // Digits have no descenders, so the label moves up into the unused part of their line.
+  heroLabel: { marginTop: -space.stack, marginBottom: space.stack },
 });

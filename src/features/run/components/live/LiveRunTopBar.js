@@ -15,7 +15,6 @@ import { RoundIconButton } from '@/shared/components/RoundIconButton';
 import { Tag } from '@/shared/components/Tag';
 import { TopBar } from '@/shared/components/TopBar';
 import { colors } from '@/shared/theme/tokens';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
 
 const SIGNAL_TAG_PROPS = {
   searching: { icon: SatelliteDish, color: colors.info },
@@ -33,9 +32,10 @@ function RunStatus() {
   if (signal) return <Tag {...SIGNAL_TAG_PROPS[signal]} label={t(`run.live.signal.${signal}`)} />;
   const runName = workoutType ? t(`workout.types.${workoutType}`) : t('workout.freeRun');
   return (
-    <AppText variant="label" align="center">
-      {joinWithDots([t('workout.modes.treadmill'), runName])}
-    </AppText>
+    <>
+      <AppText variant="label">{t('workout.modes.treadmill')}</AppText>
+      <AppText variant="bodyStrong">{runName}</AppText>
+    </>
   );
 }
 

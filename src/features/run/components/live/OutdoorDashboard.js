@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLiveRun, useRecorderState } from '@/features/run/hooks/useLiveRun';
 import { useLocationAccess } from '@/features/run/hooks/useLocationAccess';
@@ -12,8 +12,14 @@ import { LiveDistance, LiveFigureGrid } from './LiveFigures';
 import { RunNoticeGate } from './RunNoticeGate';
 
 function LiveRoute() {
+  const { t } = useTranslation();
   const route = useRecorderState((state) => state.route);
-  return <RouteView isLive route={route} style={styles.route} />;
+  return (
+    <View style={styles.routeArea}>
+      <RouteView isLive route={route} style={StyleSheet.absoluteFill} />
+      {route.length === 0 && <AppText align="center">{t('run.live.emptyRoute')}</AppText>}
+    </View>
+  );
 }
 
 function BackgroundWarning() {
@@ -35,7 +41,7 @@ export function OutdoorDashboard({ isCompact }) {
     <>
       <LiveRoute />
       <LiveDistance isLarge={!isCompact && !hasPanel} />
-      <LiveFigureGrid columnCount={isCompact && hasPanel ? 4 : 2} />
+      <LiveFigureGrid layout={isCompact && hasPanel ? 'smallRow' : 'twoColumns'} />
       <RunNoticeGate>
         <GuidancePanel hasProfile={!isCompact} />
         <BackgroundWarning />
@@ -45,5 +51,5 @@ export function OutdoorDashboard({ isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  route: { flex: 1, marginTop: space.tiny },
+  routeArea: { flex: 1, justifyContent: 'center', marginTop: space.tiny },
 });

@@ -10,6 +10,7 @@ import { RunNoticeGate } from './RunNoticeGate';
 import { TreadmillControls } from '../treadmill/TreadmillControls';
 
 const MIN_HEIGHT_FOR_LARGE_DISTANCE = 210;
+const MIN_HEIGHT_FOR_LARGE_FIGURES = 360;
 
 export function TreadmillDashboard({ isCompact }) {
   const { recorder } = useServices();
@@ -19,7 +20,7 @@ export function TreadmillDashboard({ isCompact }) {
     <>
       <View onLayout={handleLayout} style={styles.figures}>
         <LiveDistance isLarge={height >= MIN_HEIGHT_FOR_LARGE_DISTANCE} />
-        <LiveFigureGrid columnCount={3} />
+        <LiveFigureGrid layout={height >= MIN_HEIGHT_FOR_LARGE_FIGURES ? 'large' : 'row'} />
       </View>
       <RunNoticeGate>
         <GuidancePanel hasProfile={!isCompact} />

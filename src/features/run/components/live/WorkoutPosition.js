@@ -7,21 +7,20 @@ import { SpeedProfile } from '@/shared/components/workout/SpeedProfile';
 
 const PROFILE_HEIGHT = 40;
 
-function StepProgress({ color }) {
-  const { t } = useTranslation();
-  const ratio = useLiveRun((run) => roundToDecimals(run.guidance.stepProgress, 2));
-  return <ProgressTrack ratio={ratio} color={color} label={t('run.guidance.progress')} />;
-}
-
 /** The position on the speed profile. A workout of one step has a progress bar instead. */
 export function WorkoutPosition({ steps, stepIndex, color }) {
-  if (steps.length === 1) return <StepProgress color={color} />;
+  const { t } = useTranslation();
+  const stepProgress = useLiveRun((run) => roundToDecimals(run.guidance.stepProgress, 2));
+  if (steps.length === 1) {
+    return <ProgressTrack ratio={stepProgress} color={color} label={t('run.guidance.progress')} />;
+  }
   return (
     <SpeedProfile
       steps={steps}
       color={color}
       height={PROFILE_HEIGHT}
       currentStepIndex={stepIndex}
+      stepProgress={stepProgress}
     />
   );
 }

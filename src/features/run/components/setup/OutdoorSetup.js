@@ -51,22 +51,32 @@ function WorkoutPreview({ workout }) {
   );
 }
 
-export function OutdoorSetup({ setup, locationAccess }) {
+function RunPreview({ setup }) {
   const { t } = useTranslation();
+  const messageProps = {
+    icon: MapPinned,
+    color: colors.positive,
+    title: t('run.location.granted.title'),
+    description: t('run.location.granted.description'),
+  };
+  if (!setup.isGuided) return <CenteredMessage {...messageProps} />;
+  return (
+    <>
+      <IconRowPanel {...messageProps} />
+      <WorkoutPreview workout={setup.workout} />
+      <RunEstimates setup={setup} />
+    </>
+  );
+}
+
+export function OutdoorSetup({ setup, locationAccess }) {
   return (
     <QueryContent query={locationAccess.query}>
       {({ status }) =>
         status === 'granted' ? (
           <>
             <BackgroundAccessPanel locationAccess={locationAccess} />
-            <IconRowPanel
-              icon={MapPinned}
-              color={colors.positive}
-              title={t('run.location.granted.title')}
-              description={t('run.location.granted.description')}
-            />
-            {setup.isGuided && <WorkoutPreview workout={setup.workout} />}
-            {setup.isGuided && <RunEstimates setup={setup} />}
+            <RunPreview setup={setup} />
             <RunSwitches setup={setup} />
           </>
         ) : (

@@ -6,18 +6,24 @@ import { AppText } from '@/shared/components/AppText';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { colors } from '@/shared/theme/tokens';
 
-// The guidance switch can be scrolled out of view, so the footer also says when it is off.
+function getHintName({ mode, workout, isGuided }) {
+  // The guidance switch can be scrolled out of view, so the footer also says when it is off.
+  if (workout && !isGuided) return 'guidanceOff';
+  const isWarmUpShown = mode === 'treadmill' && workout?.steps[0].kind === 'warmup';
+  return isWarmUpShown ? 'warmUp' : mode;
+}
+
 function StartHint({ setup }) {
   const { t } = useTranslation();
-  const isGuidanceOff = setup.workout && !setup.isGuided;
+  const hintName = getHintName(setup);
   return (
     <AppText
       variant="note"
       align="center"
       aria-live="polite"
-      color={isGuidanceOff ? colors.caution : undefined}
+      color={hintName === 'guidanceOff' ? colors.caution : undefined}
     >
-      {isGuidanceOff ? t('run.setup.guidanceOff') : t(`run.setup.hints.${setup.mode}`)}
+      {t(`run.setup.hints.${hintName}`)}
     </AppText>
   );
 }

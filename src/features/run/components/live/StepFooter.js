@@ -1,0 +1,81 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLiveRun } from '@/features/run/hooks/useLiveRun';
+import { AppText } from '@/shared/components/AppText';
+import { Touchable } from '@/shared/components/Touchable';
+import { useProfile } from '@/shared/hooks/useProfile';
+import { useServices } from '@/shared/hooks/useServices';
+import { colors, iconSizes, radii, space, touchSizes } from '@/shared/theme/tokens';
+import { formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
+
+const SKIP_HIT_SLOP = { top: touchSizes.running - touchSizes.minimum };
+
+function StepTarget({ caption, quantity, variant = 'noteStrong' }) {
+  return (
+    <AppText variant={variant}>
+      <AppText variant="note">{`${caption} `}</AppText>
+      {`${quantity.value}\u00A0${quantity.unit}`}
+    </AppText>
+  );
+}
+
+/** The next step and Skip. Outdoors, steps have a pace instead of a speed, and `step` shows its own. */
+export function StepFooter({ step }) {
+  const { t } = useTranslation();
+  const { units } = useProfile();
+  const { recorder } = useServices();
+  const isOutdoor = useLiveRun((run) => run.mode === 'outdoor');
+  const nextStep = useLiveRun((run) => run.guidance.nextStep);
+  const formatTarget = isOutdoor ? formatPace : formatSpeed;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        {isOutdoor && (
+          <StepTarget
+            variant="cardTitle"
+            caption={t('run.guidance.target')}
+            quantity={formatTarget(step.speedKmh, units)}
+          />
+        )}
+        {nextStep ? (
+          <StepTarget
+            caption={t('run.guidance.next', {
+              step: t(`workout.steps.${nextStep.kind}`).toLowerCase(),
+            })}
+            quantity={formatTarget(nextStep.speedKmh, units)}
+          />
+        ) : (
+          <AppText variant="note">{t('run.guidance.lastStep')}</AppText>
+        )}
+      </View>
+      <Touchable
+        aria-label={t('run.guidance.skipStep')}
+        hitSlop={SKIP_HIT_SLOP}
+        onPress={recorder.skipStep}
+        style={styles.skipButton}
+      >
+        <AppText variant="noteStrong">{t('run.guidance.skip')}</AppText>
+        <SkipForward color={colors.textPrimary} size={iconSizes.small} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, paddingVertical: space.tiny },
+  // Extends over the panel's padding, so that the target is wide and the label stays aligned.
+  skipButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tiny,
+    minHeight: touchSizes.minimum,
+    paddingLeft: space.small,
+    paddingRight: space.card,
+    marginRight: -space.card,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,179 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
+import { getLiveRun } from '@test/helpers/recordRun';
+import { renderOnboardedApp } from '@test/helpers/renderApp';
+import { typeSetting } from '@test/helpers/runActions';
+import { flushUpdates, pressButton, pressControl, selectOption } from '@test/helpers/userActions';
+
+/** Today's workout is an easy 5 km at 8 km/h and 1%. */
+async function openWorkoutSetup({ units, access } = {}) {
+  const app = await renderOnboardedApp({ units, fitness: TWENTY_KM_FITNESS });
+  app.platform.location.setAccess(access);
+  await pressButton('Start');
+  return app;
+}
+
+function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+describe('the speed and incline of Run Setup', () => {
+  it('are prefilled from the workout', async () => {
+    await openWorkoutSetup();
+
+    expect(getButton('Speed: 8.0 km/h')).toBeOnTheScreen();
+    expect(getButton('Incline: 1.0 %')).toBeOnTheScreen();
+  });
+
+  it('step by 0.1 mph in miles', async () => {
+    await openWorkoutSetup({ units: 'mi' });
+
+    await pressButton('Increase speed');
+
+    expect(getButton('Speed: 5.1 mph')).toBeOnTheScreen();
+  });
+
+  it('repeat from a long press until its release', async () => {
+    const app = await openWorkoutSetup();
+
+    fireEvent(getButton('Increase speed'), 'longPress');
+    await app.advanceClock(0.1);
+    await app.advanceClock(0.1);
+    fireEvent(getButton('Increase speed'), 'pressOut');
+    await app.advanceClock(1);
+
+    expect(getButton('Speed: 8.3 km/h')).toBeOnTheScreen();
+  });
+
+  it('stop at their limit', async () => {
+    await openWorkoutSetup();
+    await typeSetting('Incline', '-2.8');
+
+    await pressButton('Decrease incline');
+
+    expect(getButton('Incline: -3.0 %')).toBeOnTheScreen();
+  });
+
+  it('accept a decimal comma', async () => {
+    await openWorkoutSetup();
+
+    await typeSetting('Speed', ' 10,5 ');
+
+    expect(getButton('Speed: 10.5 km/h')).toBeOnTheScreen();
+  });
+
+  it("name the limits in the user's units for a speed outside them", async () => {
+    await openWorkoutSetup({ units: 'mi' });
+
+    await typeSetting('Speed', '16');
+
+    expect(screen.getByText('Enter a speed from 0.7 to 15.5 mph')).toBeOnTheScreen();
+  });
+
+  it('follow a preset', async () => {
+    await openWorkoutSetup();
+
+    await selectOption('Walk 5.5');
+
+    expect(getButton('Speed: 5.5 km/h')).toBeOnTheScreen();
+  });
+
+  it("update the estimate for the workout's distance", async () => {
+    await openWorkoutSetup();
+
+    await typeSetting('Speed', '10');
+
+    expect(screen.getByLabelText('Time: 30 min')).toBeOnTheScreen();
+  });
+});
+
+describe('guidance', () => {
+  it('turns off visibly when the incline is edited', async () => {
+    await openWorkoutSetup();
+
+    await pressButton('Increase incline');
+
+    expect(screen.getByRole('switch', { name: 'Guided workout' })).not.toBeChecked();
+    expect(screen.getByText('Guidance is off. This is a free run.')).toBeOnTheScreen();
+  });
+
+  it("restores the workout's speed when it is switched back on", async () => {
+    await openWorkoutSetup();
+    await pressButton('Increase speed');
+
+    await pressControl('switch', 'Guided workout');
+
+    expect(getButton('Speed: 8.0 km/h')).toBeOnTheScreen();
+  });
+});
+
+describe('Start', () => {
+  it('makes one run for a double tap', async () => {
+    const { platform } = await openWorkoutSetup();
+
+    fireEvent.press(getButton('Start'));
+    fireEvent.press(getButton('Start'));
+    await flushUpdates();
+
+    expect(platform.database.queryRows('SELECT id FROM Run')).toHaveLength(1);
+  });
+
+  it('says so when the run cannot be created', async () => {
+    const { platform } = await openWorkoutSetup();
+    platform.database.setWriteFailure(true);
+
+    await pressButton('Start');
+
+    expect(screen.getByText(/^Couldn't save/)).toBeOnTheScreen();
+  });
+});
+
+describe('location access', () => {
+  it.each([
+    [{ status: 'undetermined' }, 'Location is needed for outdoor runs', 'Allow location'],
+    [{ status: 'approximate' }, 'Turn on precise location', 'Open settings'],
+    [{ status: 'servicesOff' }, 'Location is switched off', 'Open settings'],
+    [{ backgroundStatus: 'undetermined' }, 'Track with the screen locked', 'Allow in background'],
+    [{ backgroundStatus: 'denied' }, /^Keep Treadline open/, 'Start'],
+  ])('%o is explained and has an action', async (access, heading, buttonName) => {
+    await openWorkoutSetup({ access });
+
+    await selectOption('Outdoor');
+
+    expect(screen.getByText(heading)).toBeOnTheScreen();
+    expect(getButton(buttonName)).toBeOnTheScreen();
+  });
+
+  it('is requested when Outdoor is chosen', async () => {
+    const { platform } = await openWorkoutSetup({ access: { status: 'undetermined' } });
+    platform.location.requestAccess = async () =>
+      platform.location.setAccess({ status: 'granted' });
+
+    await selectOption('Outdoor');
+
+    expect(screen.getByText('Location is on')).toBeOnTheScreen();
+  });
+
+  it('is checked again on returning from the settings', async () => {
+    const app = await openWorkoutSetup({ access: { status: 'denied' } });
+    await selectOption('Outdoor');
+
+    await app.setAppActive(false);
+    app.platform.location.setAccess({ status: 'granted' });
+    await app.setAppActive(true);
+
+    expect(screen.getByText('Location is on')).toBeOnTheScreen();
+  });
+
+  it('is checked again at Start', async () => {
+    const app = await openWorkoutSetup();
+    await selectOption('Outdoor');
+    app.platform.location.setAccess({ status: 'servicesOff' });
+
+    await pressButton('Start');
+
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+    expect(getLiveRun(app)).toBeNull();
+  });
+});
