@@ -153,6 +153,16 @@ describe('finishRun', () => {
 });
 
 describe('discardRun', () => {
+  it('ends a run whose row has already been deleted', async () => {
+    const app = await launchOnboardedServices();
+    await startTreadmillRun(app);
+    app.platform.database.queryRows('DELETE FROM Run');
+
+    await app.services.recorder.discardRun();
+
+    expect(getLiveRun(app)).toBeNull();
+  });
+
   it('deletes the run with its segments', async () => {
     const app = await launchOnboardedServices();
     await startTreadmillRun(app);

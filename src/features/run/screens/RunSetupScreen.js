@@ -1,8 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '@/shared/components/QueryContent';
-import { Screen } from '@/shared/components/Screen';
+import { QueryScreen } from '@/shared/components/QueryScreen';
 import { TopBar } from '@/shared/components/TopBar';
 
 import { RunSetupForm } from '../components/setup/RunSetupForm';
@@ -19,13 +18,9 @@ export function RunSetupScreen({ navigation, route }) {
   return (
     <>
       {hasLiveRun && <StackRedirect route={{ name: 'LiveRun' }} />}
-      {query.isSuccess ? (
-        <RunSetupForm topBar={topBar} {...query.data} />
-      ) : (
-        <Screen topBar={topBar}>
-          <QueryContent query={query} />
-        </Screen>
-      )}
+      <QueryScreen query={query} topBar={topBar}>
+        {(setupData) => <RunSetupForm topBar={topBar} {...setupData} />}
+      </QueryScreen>
     </>
   );
 }

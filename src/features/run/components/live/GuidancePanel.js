@@ -29,10 +29,10 @@ function CurrentStepPanel({ step, hasProfile }) {
     <Panel accent={color} style={styles.panel}>
       <View style={[styles.row, hasProfile && styles.headingAboveProfile]}>
         <View style={styles.texts}>
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {getPositionLabel()}
           </AppText>
-          <AppText variant="cardTitle" role="heading">
+          <AppText variant="cardTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
             {t(`workout.steps.${step.kind}`)}
           </AppText>
         </View>

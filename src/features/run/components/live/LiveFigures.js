@@ -88,7 +88,7 @@ export function LiveFigureGrid({ layout }) {
       describeValue: (value) => t('run.live.spoken.averagePace', { value, unit: paceUnit }),
     },
     isOutdoor && {
-      label: t('run.live.currentSpeed', { unit: speedUnit }),
+      label: layout === 'smallRow' ? speedUnit : t('run.live.currentSpeed', { unit: speedUnit }),
       formatValue: (run) =>
         run.signal === 'good' ? formatSpeed(run.speedKmh, units).value : t('run.live.unknownSpeed'),
       describeValue: (value) => t('run.live.spoken.currentSpeed', { value, unit: speedUnit }),

@@ -35,7 +35,7 @@ export function StepFooter({ step }) {
       <View style={styles.texts}>
         {isOutdoor && (
           <StepTarget
-            variant="cardTitle"
+            variant="button"
             caption={t('run.guidance.target')}
             quantity={formatTarget(step.speedKmh, units)}
           />
