@@ -1,18 +1,14 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
-import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GOAL_SYMBOLS } from '@/shared/components/goalSymbols';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { useScrollIntoView } from '@/shared/hooks/useScrollIntoView';
 import { colors, iconSizes, radii, space } from '@/shared/theme/tokens';
 
-const GOAL_KINDS = [
-  { kind: 'weight', icon: Flame, color: colors.caution },
-  { kind: 'race', icon: Flag, color: colors.brand },
-];
+const GOAL_KINDS = ['weight', 'race'];
 
 export function GoalKindCards({ value, onChange }) {
   const { t } = useTranslation();
@@ -26,7 +22,8 @@ export function GoalKindCards({ value, onChange }) {
 
   return (
     <View ref={groupRef} role="radiogroup" aria-label={t('profile.goal.kind')} style={styles.group}>
-      {GOAL_KINDS.map(({ kind, icon, color }) => {
+      {GOAL_KINDS.map((kind) => {
+        const { icon, color } = GOAL_SYMBOLS[kind];
         const isSelected = kind === value;
         const SelectionIcon = isSelected ? CircleCheck : Circle;
         const title = t(`profile.goal.kinds.${kind}.title`);
