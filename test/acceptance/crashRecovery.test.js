@@ -18,7 +18,7 @@ describe('reopening the app after a kill during a run', () => {
     await restartDuringRun(7 * 3600);
 
     await openTab('Progress');
-    await pressButton(/^Treadmill run, Monday 15 March/);
+    await pressButton(/Monday 15 March, 1\.00 km/);
 
     expect(screen.getByRole('heading', { name: '1.00 km' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Time: 6:00')).toBeOnTheScreen();
