@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     padding: TRACK_PADDING,
     borderRadius: radii.row,
   },
-  labelSizedTarget: { flexBasis: 'auto' },
+  // minWidth keeps a one-word label, which cannot wrap, whole at a large text size.
+  labelSizedTarget: { flexBasis: 'auto', minWidth: '31%' },
   option: {
     flexGrow: 1,
     flexDirection: 'row',
