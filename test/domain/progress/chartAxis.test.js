@@ -1,4 +1,5 @@
 import {
+  buildDateMarks,
   buildTicks,
   DECIMAL_TICK_STEPS,
   DURATION_TICK_STEPS_SEC,
@@ -26,6 +27,17 @@ describe('buildTicks', () => {
 
   it('uses the largest step when none fits', () => {
     expect(buildTicks([0, 8], [1, 2])).toEqual([0, 2, 4, 6, 8]);
+  });
+});
+
+describe('buildDateMarks', () => {
+  it.each([
+    { localDates: ['2027-03-01'], expectedXRatios: [0] },
+    { localDates: ['2027-03-27', '2027-03-28', '2027-03-31'], expectedXRatios: [0, 0.25, 1] },
+  ])('positions $localDates at $expectedXRatios', ({ localDates, expectedXRatios }) => {
+    const marks = buildDateMarks(localDates.map((localDate) => ({ localDate })));
+
+    expect(marks.map((mark) => mark.xRatio)).toEqual(expectedXRatios);
   });
 });
 

@@ -23,6 +23,13 @@ async function scrollToEnd() {
   await flushUpdates();
 }
 
+/** The first scroll expands the list from its initial rows to the whole first page. */
+async function openFirstPage(runCount) {
+  const app = await openProgress({ runs: buildDailyRuns(runCount) });
+  await scrollToEnd();
+  return app;
+}
+
 async function getPageSizes(getRunPageSpy) {
   const pages = await Promise.all(getRunPageSpy.mock.results.map((result) => result.value));
   return pages.map((page) => page.runs.length);
@@ -78,8 +85,14 @@ describe('run history', () => {
     expect(screen.getByText('Your runs will appear here')).toBeOnTheScreen();
   });
 
+  it('renders four runs before any scroll', async () => {
+    await openProgress({ runs: buildDailyRuns(6) });
+
+    expect(screen.getAllByRole('button', { name: /^Treadmill run/ })).toHaveLength(4);
+  });
+
   it('loads the remaining runs once when the end of the list is reached', async () => {
-    const app = await openProgress({ runs: buildDailyRuns(35) });
+    const app = await openFirstPage(35);
     const getRunPageSpy = jest.spyOn(app.services.history, 'getRunPage');
 
     await scrollToEnd();
@@ -89,7 +102,7 @@ describe('run history', () => {
   });
 
   it('reloads three loaded pages with one read after a change', async () => {
-    const app = await openProgress({ runs: buildDailyRuns(95) });
+    const app = await openFirstPage(95);
     await scrollToEnd();
     await scrollToEnd();
     const getRunPageSpy = jest.spyOn(app.services.history, 'getRunPage');

@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PERIOD_KINDS } from '@/domain/progress/periods';
 import { OptionTabs } from '@/shared/components/OptionTabs';
@@ -17,9 +16,6 @@ import { DistanceChart } from './charts/DistanceChart';
 import { useDistanceChart } from '../hooks/useDistanceChart';
 import { usePeriodSelection } from '../hooks/usePeriodSelection';
 import { formatPeriod } from '../utils/formatProgress';
-
-// The loaded panel's height, so that the panels below do not shift when it loads.
-const MIN_PANEL_HEIGHT = 262;
 
 export function DistancePanel({ firstRunDate }) {
   const { t } = useTranslation();
@@ -39,7 +35,7 @@ export function DistancePanel({ firstRunDate }) {
         value={selection.period.kind}
         onChange={selection.selectKind}
       />
-      <Panel style={styles.panel}>
+      <Panel>
         <QueryContent query={chartQuery}>
           {({ period, totalDistanceM, buckets }) => (
             <>
@@ -75,7 +71,3 @@ export function DistancePanel({ firstRunDate }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { minHeight: MIN_PANEL_HEIGHT },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { LabelRow } from '@/shared/components/LabelRow';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { space } from '@/shared/theme/tokens';
+import { colors, space } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/formatDate';
 
 import { usePeriodTotals } from '../hooks/usePeriodTotals';
@@ -23,5 +23,5 @@ export function MonthHeading({ month }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.gutter },
+  heading: { paddingVertical: space.stack, backgroundColor: colors.background },
 });

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexBasis: '40%',
     gap: space.tiny / 2,
     padding: space.medium,
+    paddingRight: space.tiny,
     borderRadius: radii.row,
   },
   // Aligns the figures of two tiles when only one title wraps.

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { groupRunsByMonth } from '@/domain/progress/periods';
@@ -10,38 +10,49 @@ import { space } from '@/shared/theme/tokens';
 import { MonthHeading } from './MonthHeading';
 import { RunRow } from './RunRow';
 
-// The history starts below the first screenful, so the first render needs few of its rows.
-const INITIAL_ROW_COUNT = 5;
-const RENDERED_SCREEN_COUNT = 5;
+// The history starts below the first screenful, where the list would render a whole page of rows
+// in the background. It receives only this many runs until the user scrolls near them.
+const INITIAL_RUN_COUNT = 4;
+// Distances from the end of the list, in screen heights.
+const END_THRESHOLDS = { truncated: 0.5, expanded: 2 };
+const RENDERED_SCREEN_COUNT = 9;
+
+function buildSections(runs) {
+  return groupRunsByMonth(runs).map((group) => ({
+    key: group.month.fromDate,
+    month: group.month,
+    data: group.runs,
+  }));
+}
 
 /** The runs of runsQuery by month, below `children`. It loads the next page near its end. */
 export function RunHistoryList({ runsQuery, children }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const { data: loadedRuns = [], hasNextPage, fetchNextPage } = runsQuery;
-  const sections = groupRunsByMonth(loadedRuns).map(({ month, runs }) => ({
-    key: month.fromDate,
-    month,
-    data: runs,
-  }));
+  const [isTruncated, setIsTruncated] = useState(true);
+  const { data: runs = [], hasNextPage, fetchNextPage } = runsQuery;
 
   function handleEndReached() {
-    // Cancelling a reload in progress would leave the loaded runs outdated.
-    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
+    if (isTruncated) {
+      setIsTruncated(false);
+    } else if (hasNextPage) {
+      // Cancelling a reload in progress would leave the loaded runs outdated.
+      fetchNextPage({ cancelRefetch: false });
+    }
   }
 
   return (
     <SectionList
       ref={listRef}
-      sections={sections}
+      sections={buildSections(isTruncated ? runs.slice(0, INITIAL_RUN_COUNT) : runs)}
       renderSectionHeader={({ section }) => <MonthHeading month={section.month} />}
       renderItem={({ item }) => <RunRow run={item} />}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListFooterComponent={<QueryContent query={runsQuery}>{() => null}</QueryContent>}
       onEndReached={handleEndReached}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      onEndReachedThreshold={isTruncated ? END_THRESHOLDS.truncated : END_THRESHOLDS.expanded}
       windowSize={RENDERED_SCREEN_COUNT}
-      stickySectionHeadersEnabled={false}
+      stickySectionHeadersEnabled
       contentContainerStyle={[screenContentStyle, styles.content]}
     />
   );
@@ -50,5 +61,5 @@ export function RunHistoryList({ runsQuery, children }) {
 const styles = StyleSheet.create({
   // The list omits a container's gap when it sizes the rows that it unmounts, so rows use margins.
   content: { gap: 0 },
-  header: { gap: space.stack },
+  header: { gap: space.stack, paddingBottom: space.stack },
 });

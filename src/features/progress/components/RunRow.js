@@ -45,5 +45,5 @@ export const RunRow = memo(function RunRow({ run }) {
 });
 
 const styles = StyleSheet.create({
-  row: { marginTop: space.stack },
+  row: { marginBottom: space.stack },
 });

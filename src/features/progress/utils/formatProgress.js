@@ -1,6 +1,4 @@
-import { isSameYear } from 'date-fns/isSameYear';
-
-import { parseLocalDate } from '@/domain/calendar';
+import { isInSameYear } from '@/domain/calendar';
 import { i18n } from '@/shared/i18n/i18n';
 import { formatDate, formatDateRange } from '@/shared/utils/formatDate';
 import { formatDistance, formatNumber } from '@/shared/utils/formatQuantity';
@@ -24,6 +22,6 @@ export function formatPeriod(period, today) {
 /** Returns 'Today', '14 Mar', or '14 Mar 2026' outside the year of `today`. */
 export function formatShortDate(localDate, today) {
   if (localDate === today) return i18n.t('progress.today');
-  const isThisYear = isSameYear(parseLocalDate(localDate), parseLocalDate(today));
+  const isThisYear = isInSameYear(localDate, today);
   return formatDate(localDate, isThisYear ? 'dayShortMonth' : 'dayShortMonthYear');
 }
