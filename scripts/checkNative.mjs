@@ -10,7 +10,7 @@ import { checkNativeProjects } from './lib/checkNativeProjects.mjs';
 const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'treadline-native-'));
 try {
   await checkNativeProjects(path.join(temporaryDirectory, 'project'));
-  await checkNativeBundles(path.join(temporaryDirectory, 'bundles'));
 } finally {
   await rm(temporaryDirectory, { recursive: true });
 }
+await checkNativeBundles();
