@@ -42,6 +42,7 @@ export async function createPreview({ scenarioName, localDateTime }) {
   };
   const gpsSimulator = createGpsSimulator(platform);
   const scheduleSave = persistPhone(platform);
+  if (scenarioName) scheduleSave();
   platform.database.setStatementListener(async (sql) => {
     if (sql === 'COMMIT') scheduleSave();
     // Unlike a phone's SQLite, sql.js shares the thread that draws the progress bar.

@@ -29,7 +29,6 @@ export function persistPhone({ clock, database }) {
     });
   }
 
-  scheduleSave();
   saveClockOffset();
   window.addEventListener('pagehide', saveClockOffset);
   return scheduleSave;

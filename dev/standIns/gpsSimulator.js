@@ -4,12 +4,12 @@ import { MS_PER_SECOND } from '@/domain/units';
 import { createLoopTraversal } from './simulatedLoop';
 
 const FIX_INTERVAL_MS = 1000;
-const SIMULATED_SPEED_KMH = 10;
+const DEFAULT_SPEED_KMH = 10;
 
 /** Moves the clock and, like a receiver, delivers a fix each second whether or not timers fire. */
-export function createGpsSimulator({ clock, location }) {
+export function createGpsSimulator({ clock, location }, speedKmh = DEFAULT_SPEED_KMH) {
   const moveAlongLoop = createLoopTraversal();
-  const distancePerFixM = calculateDistanceM(SIMULATED_SPEED_KMH, FIX_INTERVAL_MS / MS_PER_SECOND);
+  const distancePerFixM = calculateDistanceM(speedKmh, FIX_INTERVAL_MS / MS_PER_SECOND);
   let isEnabled = true;
   let nextFixDelayMs = FIX_INTERVAL_MS;
 
