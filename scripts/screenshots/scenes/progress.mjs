@@ -3,7 +3,7 @@ const WEEKLY_WEIGH_INS_SQL = `
   SELECT DATE(startDate, ((key + 1) * 7) || ' days'), startWeightKg - value
   FROM Goal, json_each('[0.3, 0.9, 0.7, 1.5, 2.1, 2.4]')`;
 
-// Sixty five-hour marathons, three days apart, at the heaviest weight, in miles and pounds.
+// Sixty five-hour runs, three days apart, at the heaviest weight, in miles and pounds.
 const LONG_VALUE_STATEMENTS = [
   `WITH RECURSIVE RunDate (localDate) AS (
      SELECT '2027-03-17' UNION ALL SELECT DATE(localDate, '-3 days') FROM RunDate LIMIT 60
@@ -51,7 +51,7 @@ export const scenes = [
       await pressControl('Month');
       await tapChart(driver, 'Predicted marathon');
       await captureScreen('progress-month');
-      await page.mouse.wheel({ deltaY: 1200 });
+      await page.mouse.wheel({ deltaY: 800 });
       await captureScreen('progress-history');
     },
   },
@@ -86,8 +86,12 @@ export const scenes = [
     scenario: 'beginner',
     expectedError: /no such table/,
     async run({ callControl, pressControl, waitForText, captureScreen }) {
+      await waitForText('No runs yet');
       await callControl('queryDatabase', 'DROP TABLE WeighIn');
+      await callControl('setBreakpoint', 'SELECT');
       await pressControl('Progress');
+      await captureScreen('progress-loading');
+      await callControl('setBreakpoint', null);
       await waitForText("Couldn't load this");
       await captureScreen('progress-error');
     },

@@ -39,4 +39,16 @@ export const scenes = [
       await captureScreen('tools-calories-long');
     },
   },
+  {
+    name: 'tools-error',
+    scenario: 'beginner',
+    expectedError: /no such table/,
+    async run({ callControl, pressControl, waitForText, captureScreen }) {
+      await waitForText('No runs yet');
+      await callControl('queryDatabase', 'DROP TABLE KeptSpeed');
+      await pressControl('Tools');
+      await waitForText("Couldn't load this");
+      await captureScreen('tools-error');
+    },
+  },
 ];

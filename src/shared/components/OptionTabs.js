@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   // minWidth keeps a one-word label, which cannot wrap, whole at a large text size.
-  labelSizedTarget: { flexBasis: 'auto', minWidth: '31%' },
+  labelSizedTarget: { flexBasis: 'auto', minWidth: '30%' },
   option: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -2,9 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { roundToDecimals } from '@/domain/math';
 import { DECIMAL_TICK_STEPS } from '@/domain/progress/chartAxis';
-import { fromDisplayWeight, toDisplayWeight } from '@/domain/units';
+import { fromDisplayWeight, toRoundedDisplayWeight } from '@/domain/units';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Panel } from '@/shared/components/Panel';
@@ -25,14 +24,13 @@ export function WeightPanel({ weighIns, targetWeightKg }) {
   const title = t('progress.weight.title');
 
   // Chart values are weights as displayed, so that ticks are round in pounds too.
-  const toChartValue = (weightKg) => roundToDecimals(toDisplayWeight(weightKg, units), 1);
   const formatValue = (value) => formatWeight(fromDisplayWeight(value, units), units).text;
   const points = weighIns.map(({ localDate, weightKg }) => ({
     localDate,
-    value: toChartValue(weightKg),
+    value: toRoundedDisplayWeight(weightKg, units),
   }));
   const target = targetWeightKg && {
-    value: toChartValue(targetWeightKg),
+    value: toRoundedDisplayWeight(targetWeightKg, units),
     label: t('progress.weight.target', { weight: formatWeight(targetWeightKg, units).text }),
   };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { inputBoxStyles } from '@/shared/components/form/NumberInput';
+import { getInputBoxStyle } from '@/shared/components/form/NumberInput';
 import { NumberTextInput } from '@/shared/components/form/NumberTextInput';
 import { textStyles } from '@/shared/theme/textStyles';
 import { colors, space } from '@/shared/theme/tokens';
@@ -21,14 +21,7 @@ export function FigureField({ label, unit, inputs, hasError }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View
-      style={[
-        inputBoxStyles.box,
-        isFocused && inputBoxStyles.focused,
-        hasError && inputBoxStyles.invalid,
-        styles.tile,
-      ]}
-    >
+    <View style={[getInputBoxStyle({ isFocused, hasError }), styles.tile]}>
       {inputs.map(({ label: inputLabel, value, ...inputProps }, inputIndex) => (
         <Fragment key={inputLabel}>
           {inputIndex > 0 && (

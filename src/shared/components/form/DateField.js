@@ -13,7 +13,7 @@ import { AppText } from '../AppText';
 import { RoundIconButton } from '../RoundIconButton';
 import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
-import { inputBoxStyles } from './NumberInput';
+import { getInputBoxStyle } from './NumberInput';
 import { useField } from './useField';
 
 const MODES = {
@@ -68,9 +68,7 @@ export function DateField({
           aria-expanded={isPickerOpen}
           onPress={handlePress}
           style={[
-            inputBoxStyles.box,
-            isPickerOpen && inputBoxStyles.focused,
-            error && inputBoxStyles.invalid,
+            getInputBoxStyle({ isFocused: isPickerOpen, hasError: Boolean(error) }),
             styles.button,
           ]}
         >

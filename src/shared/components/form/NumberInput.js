@@ -16,14 +16,7 @@ export function NumberInput({ label, unit, hasError, onBlur, style, ...inputProp
   }
 
   return (
-    <View
-      style={[
-        inputBoxStyles.box,
-        isFocused && inputBoxStyles.focused,
-        hasError && inputBoxStyles.invalid,
-        style,
-      ]}
-    >
+    <View style={[getInputBoxStyle({ isFocused, hasError }), style]}>
       <NumberTextInput
         aria-label={label}
         accessibilityHint={unit}
@@ -43,7 +36,11 @@ export function NumberInput({ label, unit, hasError, onBlur, style, ...inputProp
   );
 }
 
-export const inputBoxStyles = StyleSheet.create({
+export function getInputBoxStyle({ isFocused, hasError }) {
+  return [styles.box, isFocused && styles.focused, hasError && styles.invalid];
+}
+
+const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -55,9 +52,6 @@ export const inputBoxStyles = StyleSheet.create({
   },
   focused: { borderColor: colors.brand },
   invalid: { borderColor: colors.destructive },
-});
-
-const styles = StyleSheet.create({
   input: {
     flex: 1,
     alignSelf: 'stretch',
