@@ -21,11 +21,16 @@ export function getPredictionRange(localDate) {
   return { fromDate: addLocalDays(localDate, -PREDICTION_WINDOW_DAYS), toDate: localDate };
 }
 
+/** A sort comparator that puts the effort that predicts the faster race first. */
+export function compareEfforts(first, second) {
+  const { fiveK } = RACE_DISTANCES_M;
+  return predictRaceTime(first, fiveK) - predictRaceTime(second, fiveK);
+}
+
 /** Returns the effort that predicts the fastest race, or null when `efforts` is empty. */
 export function findStrongestEffort(efforts) {
   if (efforts.length === 0) return null;
-  const predict5kSec = (effort) => predictRaceTime(effort, RACE_DISTANCES_M.fiveK);
   return efforts.reduce((strongest, effort) =>
-    predict5kSec(effort) < predict5kSec(strongest) ? effort : strongest,
+    compareEfforts(effort, strongest) < 0 ? effort : strongest,
   );
 }

@@ -1,5 +1,10 @@
 import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
-import { findStrongestEffort, getPredictionRange, predictRaceTime } from '../prediction';
+import {
+  compareEfforts,
+  findStrongestEffort,
+  getPredictionRange,
+  predictRaceTime,
+} from '../prediction';
 import { RACE_DISTANCES_M } from '../raceDistances';
 
 const HISTORY_WEEK_COUNT = 26;
@@ -46,12 +51,15 @@ export function buildPredictionHistory({ qualifyingRuns, recent5kSec, onboarding
   const weeklyDates = listWeeklyDates(today);
   const fixedDates = [onboardingDate, ...weeklyDates];
   const runDates = qualifyingRuns.map((run) => run.localDate);
+  // Sorted once, so that each date needs only the first run inside its range.
+  const runsByStrength = [...qualifyingRuns].sort(compareEfforts);
 
   function buildPoints(localDate) {
     const { fromDate, toDate } = getPredictionRange(localDate);
-    const runs = qualifyingRuns.filter(
+    const strongestRun = runsByStrength.find(
       (run) => run.localDate >= fromDate && run.localDate <= toDate,
     );
+    const runs = strongestRun ? [strongestRun] : [];
     const prediction = buildPrediction(runs, localDate >= onboardingDate ? recent5kSec : null);
     if (!prediction) return [];
     const { halfSec, fullSec, source } = prediction;
