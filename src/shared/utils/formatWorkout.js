@@ -9,9 +9,14 @@ const NO_BREAK_SPACE = '\u00A0';
 const MAX_STEP_SHOWN_IN_SECONDS = 90;
 const TYPES_NAMED_BY_REPEATS = ['interval', 'walkrun'];
 
-/** Joins the non-empty `parts` as '6.0 km · 37 min'. A line never breaks after a number. */
+/** Keeps each number in `text` on the same line as its unit. */
+export function preventBreaksAfterNumbers(text) {
+  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+}
+
+/** Joins the non-empty `parts` as '6.0 km · 37 min'. */
 export function joinWithDots(parts) {
-  return parts.filter(Boolean).join(' · ').replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+  return preventBreaksAfterNumbers(parts.filter(Boolean).join(' · '));
 }
 
 function formatStepDistance(distanceM, units) {

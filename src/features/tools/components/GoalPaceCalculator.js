@@ -17,6 +17,7 @@ import {
   formatSpeed,
   getUnitLabel,
 } from '@/shared/utils/formatQuantity';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatWorkout';
 
 import { ResultPanel } from './ResultPanel';
 import { TimeRow } from './TimeRow';
@@ -30,7 +31,7 @@ function formatResult({ speedKmh, treadmillSpeedKmh, treadmillDurationSec }, uni
     sentence: {
       textKey: 'tools.goalPace.treadmillSpeed',
       values: {
-        speed: formatSpeed(treadmillSpeedKmh, units).text,
+        speed: preventBreaksAfterNumbers(formatSpeed(treadmillSpeedKmh, units).text),
         time: formatDuration(treadmillDurationSec),
       },
     },
