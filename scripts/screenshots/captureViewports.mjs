@@ -22,6 +22,8 @@ async function resizePage(page, viewport, hasLargeText) {
  */
 export async function captureViewports(page, { pathPrefix, hasLargeText }) {
   const problems = [];
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
     const basePath = `${pathPrefix}-${viewport.width}${hasLargeText ? '-large-text' : ''}`;
     await resizePage(page, viewport, hasLargeText);
