@@ -4,20 +4,10 @@ import { isWorkStep } from '@/domain/workoutSteps';
 import { i18n } from '@/shared/i18n/i18n';
 
 import { formatDistance, formatDuration } from './formatQuantity';
+import { joinWithDots } from './formatText';
 
-const NO_BREAK_SPACE = '\u00A0';
 const MAX_STEP_SHOWN_IN_SECONDS = 90;
 const TYPES_NAMED_BY_REPEATS = ['interval', 'walkrun'];
-
-/** Keeps each number in `text` on the same line as its unit. */
-export function preventBreaksAfterNumbers(text) {
-  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
-}
-
-/** Joins the non-empty `parts` as '6.0 km · 37 min'. */
-export function joinWithDots(parts) {
-  return preventBreaksAfterNumbers(parts.filter(Boolean).join(' · '));
-}
 
 function formatStepDistance(distanceM, units) {
   if (distanceM >= METRES_PER_KM) return formatDistance(distanceM, units).text;

@@ -7,7 +7,8 @@ import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme/tokens';
 import { formatDistance, formatPace } from '@/shared/utils/formatQuantity';
-import { formatRaceName, joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
+import { formatRaceName } from '@/shared/utils/formatWorkout';
 
 import { formatDayName } from '../utils/formatDayName';
 

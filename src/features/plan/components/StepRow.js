@@ -7,7 +7,8 @@ import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { applyOpacity, radii, space } from '@/shared/theme/tokens';
 import { formatIncline, formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
-import { formatStepLength, joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
+import { formatStepLength } from '@/shared/utils/formatWorkout';
 
 export function StepRow({ step, color }) {
   const { t } = useTranslation();

@@ -11,7 +11,8 @@ import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, iconSizes, space, workoutColors } from '@/shared/theme/tokens';
 import { formatDistance, formatIncline, formatSpeed } from '@/shared/utils/formatQuantity';
-import { formatWorkoutTitle, joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
+import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
 
 import { formatDayName } from '../utils/formatDayName';
 import { getStatusTag } from '../utils/statusTag';

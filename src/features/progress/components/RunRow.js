@@ -13,7 +13,7 @@ import { useProfile } from '@/shared/hooks/useProfile';
 import { space, workoutColors } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/formatDate';
 import { formatDuration, formatPace, formatRunDistance } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 const FREE_RUN_ICONS = { treadmill: Activity, outdoor: MapPin };
 

@@ -2,7 +2,7 @@ import { isInSameYear } from '@/domain/calendar';
 import { i18n } from '@/shared/i18n/i18n';
 import { formatDate, formatDateRange } from '@/shared/utils/formatDate';
 import { formatDistance, formatNumber } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 function formatRunCount(runCount) {
   return i18n.t('progress.runCount', { count: runCount, formattedCount: formatNumber(runCount) });

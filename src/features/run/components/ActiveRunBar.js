@@ -10,7 +10,7 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors, iconSizes, radii, space, touchSizes } from '@/shared/theme/tokens';
 import { formatDuration, formatRunDistance } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 import { useHasLiveRun, useIsRunPaused, useLiveRun } from '../hooks/useLiveRun';
 

@@ -15,7 +15,7 @@ import { formatWeekday } from '@/shared/utils/formatDate';
 import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatHeight } from '@/shared/utils/formatHeight';
 import { formatWeight } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 import { RunDaysSheet } from './RunDaysSheet';
 import { useUpdatePreferences } from '../hooks/useUpdatePreferences';

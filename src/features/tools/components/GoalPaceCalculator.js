@@ -17,7 +17,7 @@ import {
   formatSpeed,
   getUnitLabel,
 } from '@/shared/utils/formatQuantity';
-import { preventBreaksAfterNumbers } from '@/shared/utils/formatWorkout';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
 
 import { ResultPanel } from './ResultPanel';
 import { TimeRow } from './TimeRow';

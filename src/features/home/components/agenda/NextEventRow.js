@@ -11,7 +11,8 @@ import { colors, workoutColors } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/formatDate';
 import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatDistance } from '@/shared/utils/formatQuantity';
-import { formatWorkoutTitle, joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
+import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
 
 import { FooterRow } from '../FooterRow';
 

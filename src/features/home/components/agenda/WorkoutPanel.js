@@ -17,7 +17,8 @@ import {
   formatRunDistance,
   formatSpeed,
 } from '@/shared/utils/formatQuantity';
-import { formatWorkoutTitle, joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
+import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
 
 import { RowChevron } from '../RowChevron';
 import { PanelSection, SectionedPanel } from '../SectionedPanel';

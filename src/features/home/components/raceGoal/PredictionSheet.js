@@ -11,7 +11,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme/tokens';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatDuration, formatRunDistance } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 import { FigureRow } from '../FigureRow';
 import { RowChevron } from '../RowChevron';

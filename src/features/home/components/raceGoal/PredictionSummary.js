@@ -11,7 +11,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { colors, space } from '@/shared/theme/tokens';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatDuration } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 import { PanelSection } from '../SectionedPanel';
 import { PredictionSheet } from './PredictionSheet';

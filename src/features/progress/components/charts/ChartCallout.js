@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { colors, radii, space } from '@/shared/theme/tokens';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 /** The date and value of the selected mark, above the plot. */
 export function ChartCallout({ mark, scale }) {

@@ -9,7 +9,7 @@ import { PageTitle } from '@/shared/components/PageTitle';
 import { Screen } from '@/shared/components/Screen';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { formatDistance } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 import { OutdoorSetup } from './OutdoorSetup';
 import { SetupFooter } from './SetupFooter';

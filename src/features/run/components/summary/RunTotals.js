@@ -15,7 +15,7 @@ import {
   formatPace,
   formatRunDistance,
 } from '@/shared/utils/formatQuantity';
-import { joinWithDots } from '@/shared/utils/formatWorkout';
+import { joinWithDots } from '@/shared/utils/formatText';
 
 /** The summary's heading and tiles. `children` follow the distance at the trailing edge. */
 export function RunTotals({ run, children }) {
