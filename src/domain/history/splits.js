@@ -29,11 +29,9 @@ export function calculateSplits(timeline, units) {
   });
 }
 
-/** Returns the whole splits with the best displayed pace, or none when the pace never varied. */
-export function findFastestSplits(splits, units) {
-  const getPaceSec = (split) => Math.round(calculatePaceSec(split.speedKmh, units));
+/** Returns the first whole split with the best displayed pace, or null when the pace never varied. */
+export function findFastestSplit(splits, units) {
   const wholeSplits = splits.filter((split) => !split.isPartial);
-  const bestPaceSec = Math.min(...wholeSplits.map(getPaceSec));
-  const fastestSplits = wholeSplits.filter((split) => getPaceSec(split) === bestPaceSec);
-  return fastestSplits.length < wholeSplits.length ? fastestSplits : [];
+  const pacesSec = wholeSplits.map((split) => Math.round(calculatePaceSec(split.speedKmh, units)));
+  return new Set(pacesSec).size > 1 ? wholeSplits[pacesSec.indexOf(Math.min(...pacesSec))] : null;
 }

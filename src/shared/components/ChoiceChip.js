@@ -4,6 +4,7 @@ import {
   applyOpacity,
   colors,
   fontFamilies,
+  opacities,
   radii,
   space,
   touchSizes,
@@ -55,7 +56,10 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceVariant,
   },
-  selectedChip: { borderColor: colors.brand, backgroundColor: applyOpacity(colors.brand, 0.15) },
+  selectedChip: {
+    borderColor: colors.brand,
+    backgroundColor: applyOpacity(colors.brand, opacities.tint),
+  },
   label: { fontSize: 13, color: colors.textSecondary },
   selectedLabel: { fontFamily: fontFamilies.extraBold, color: colors.textPrimary },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, radii } from '@/shared/theme/tokens';
+import { applyOpacity, colors, opacities, radii } from '@/shared/theme/tokens';
 
 const ICON_TO_DISC_RATIO = 0.48;
 
@@ -10,7 +10,7 @@ export function IconDisc({
   isFilled = false,
   size = 44,
 }) {
-  const backgroundColor = isFilled ? color : applyOpacity(color, 0.15);
+  const backgroundColor = isFilled ? color : applyOpacity(color, opacities.tint);
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <Icon color={isFilled ? colors.onAccent : color} size={size * ICON_TO_DISC_RATIO} />

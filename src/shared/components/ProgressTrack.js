@@ -2,7 +2,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/domain/math';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
-import { applyOpacity, colors, radii } from '@/shared/theme/tokens';
+import { applyOpacity, colors, opacities, radii } from '@/shared/theme/tokens';
 
 /** A horizontal bar filled to `ratio`. `label` is what a screen reader says. */
 export function ProgressTrack({ ratio, label, color = colors.positive }) {
@@ -17,7 +17,7 @@ export function ProgressTrack({ ratio, label, color = colors.positive }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: applyOpacity(color, 0.15) }]}
+      style={[styles.bar, { backgroundColor: applyOpacity(color, opacities.tint) }]}
     >
       <Animated.View style={[styles.bar, { width, backgroundColor: color }]} />
     </View>

@@ -51,6 +51,9 @@ export const touchSizes = { minimum: 48, main: 56, running: 64 };
 
 export const iconSizes = { small: 14, medium: 20, large: 28 };
 
+// For applyOpacity: `tint` is a background behind its accent, and `muted` a bar of less importance.
+export const opacities = { tint: 0.15, muted: 0.45 };
+
 // Text follows the system text size up to maxScale. From fixedFromSize on it is large already.
 export const fontScaling = { maxScale: 1.3, fixedFromSize: 28 };
 

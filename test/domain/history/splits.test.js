@@ -1,4 +1,4 @@
-import { calculateSplits, findFastestSplits } from '@/domain/history/splits';
+import { calculateSplits, findFastestSplit } from '@/domain/history/splits';
 import { buildTimeline } from '@test/helpers/buildTimeline';
 
 describe('calculateSplits', () => {
@@ -41,7 +41,7 @@ describe('calculateSplits', () => {
   });
 });
 
-describe('findFastestSplits', () => {
+describe('findFastestSplit', () => {
   it.each([
     [
       'the fastest whole split',
@@ -49,31 +49,31 @@ describe('findFastestSplits', () => {
         [360, 1000],
         [660, 2000],
       ],
-      [660],
+      660,
     ],
     [
-      'splits that tie',
+      'the first of two splits that tie',
       [
         [300, 1000],
         [660, 2000],
         [960, 3000],
       ],
-      [300, 960],
+      300,
     ],
-    ['nothing at an even pace', [[720, 2000]], []],
+    ['no split at an even pace', [[720, 2000]], undefined],
     [
-      'nothing when only the partial split is faster',
+      'no split when only the partial split is faster',
       [
         [720, 2000],
         [740, 2100],
       ],
-      [],
+      undefined,
     ],
-  ])('returns %s', (_, pairs, expectedEndsSec) => {
+  ])('returns %s', (_, pairs, expectedEndSec) => {
     const splits = calculateSplits(buildTimeline(...pairs), 'km');
 
-    const fastestSplits = findFastestSplits(splits, 'km');
+    const fastestSplit = findFastestSplit(splits, 'km');
 
-    expect(fastestSplits.map((split) => split.endSec)).toEqual(expectedEndsSec);
+    expect(fastestSplit?.endSec).toBe(expectedEndSec);
   });
 });
