@@ -38,6 +38,7 @@ function createPlatformProject(platformName) {
 
 module.exports = {
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+  maxWorkers: '100%',
   // The first render in a test file also transpiles React Native when Jest's cache is cold.
   testTimeout: 120_000,
 };
