@@ -11,6 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 export const DAYS_PER_WEEK = 7;
+export const MAX_LOCAL_DATE = '9999-12-31';
 
 /** Accepts a Date or a timestamp in milliseconds. */
 export function toLocalDate(instant) {

@@ -1,3 +1,4 @@
+export const WEIGHT_LIMITS_KG = { min: 30, max: 300 };
 // 3 ft to 8 ft, rounded outwards, so that a height entered in either unit is valid in the other.
 export const HEIGHT_LIMITS_CM = { min: 91, max: 244 };
 export const AGE_LIMITS_YEARS = { min: 13, max: 110 };

@@ -1,6 +1,6 @@
 import { getWeekRange } from '@/domain/calendar';
 
-import { selectWorkoutsInRange } from './planWorkoutRepository';
+import { selectWorkoutsInRange } from './plannedWorkoutRepository';
 import { insertRow, updateRow } from './rowStatements';
 
 // Weeks are consecutive, and the latest one is the current week.

@@ -19,7 +19,7 @@ function toProgressColumns(recording) {
   };
 }
 
-async function upsertChildRows(connection, recording) {
+async function upsertRunDetails(connection, recording) {
   const { segments, steps, trackPoints } = getRowsToSave(recording);
   for (const { startSec, endSec, speedKmh, inclinePct } of segments) {
     await connection.runAsync(
@@ -58,13 +58,13 @@ export async function insertRecording(connection, recording, plannedWorkoutId) {
     stepsJson: guidance && JSON.stringify(guidance.steps),
     ...toProgressColumns(recording),
   });
-  await upsertChildRows(connection, { ...recording, id });
+  await upsertRunDetails(connection, { ...recording, id });
   return id;
 }
 
 export async function updateRecording(connection, recording) {
   await updateRow(connection, 'Run', recording.id, toProgressColumns(recording));
-  await upsertChildRows(connection, recording);
+  await upsertRunDetails(connection, recording);
 }
 
 /** Stores the recording as a finished run that ended at its last active moment. */
@@ -76,7 +76,7 @@ export async function finishRecording(connection, recording) {
     endedAt: toIsoText(recording.timer.span.endMs),
     checkpointJson: null,
   });
-  await upsertChildRows(connection, recording);
+  await upsertRunDetails(connection, recording);
   await connection.runAsync('DELETE FROM RunSegment WHERE runId = ? AND startSec = endSec', [
     recording.id,
   ]);

@@ -1,10 +1,9 @@
 // Queries over finished runs. fromDate and toDate are inclusive local dates.
 
+import { MAX_LOCAL_DATE } from '@/domain/calendar';
 import { EASY_WORKOUT_TYPES } from '@/domain/goal/weightGoal';
 import { QUALIFYING_RUN_CRITERIA } from '@/domain/prediction';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
-
-const MAX_LOCAL_DATE = '9999-12-31';
 
 /** Without toDate, sums every run from fromDate on. */
 export function selectRunTotals(connection, { fromDate, toDate = MAX_LOCAL_DATE }) {
@@ -12,6 +11,36 @@ export function selectRunTotals(connection, { fromDate, toDate = MAX_LOCAL_DATE 
     `SELECT COUNT(*) AS runCount, TOTAL(distanceM) AS distanceM, TOTAL(kcal) AS kcal
      FROM Run WHERE state = 'finished' AND localDate BETWEEN ? AND ?`,
     [fromDate, toDate],
+  );
+}
+
+/** firstRunDate is null without a finished run. */
+export function selectLifetimeTotals(connection) {
+  return connection.getFirstAsync(
+    `SELECT COUNT(*) AS runCount, TOTAL(distanceM) AS distanceM, MIN(localDate) AS firstRunDate
+     FROM Run WHERE state = 'finished'`,
+  );
+}
+
+/**
+ * Returns one row for each day or month of the range that has a finished run.
+ *
+ * @param {'day'|'month'} bucketUnit
+ */
+export function selectBucketDistances(connection, { fromDate, toDate }, bucketUnit) {
+  return connection.getAllAsync(
+    `SELECT DATE(localDate, ?) AS startDate, TOTAL(distanceM) AS distanceM
+     FROM Run WHERE state = 'finished' AND localDate BETWEEN ? AND ?
+     GROUP BY startDate`,
+    [`start of ${bucketUnit}`, fromDate, toDate],
+  );
+}
+
+/** Returns null without a finished run. The earliest run wins a tie. */
+export function selectLongestRun(connection) {
+  return connection.getFirstAsync(
+    `SELECT id AS runId, localDate, distanceM, durationSec
+     FROM Run WHERE state = 'finished' ORDER BY ROUND(distanceM) DESC, startedAt LIMIT 1`,
   );
 }
 
@@ -24,11 +53,6 @@ export function selectEasyRunTotals(connection, { fromDate, toDate }) {
        AND COALESCE(workoutType, PlannedWorkout.type) IN (SELECT value FROM json_each(?))`,
     [fromDate, toDate, JSON.stringify(EASY_WORKOUT_TYPES)],
   );
-}
-
-export async function hasFinishedRun(connection) {
-  const row = await connection.getFirstAsync("SELECT id FROM Run WHERE state = 'finished' LIMIT 1");
-  return row !== null;
 }
 
 /**
@@ -63,16 +87,11 @@ export function selectQualifyingRuns(connection, { fromDate, toDate }) {
   );
 }
 
-/**
- * Returns `{ runId, localDate, durationSec }` for the fastest raceDistanceM under targetTimeSec
- * within any run since startDate, or null.
- */
-export function selectGoalEffort(connection, { raceDistanceM, targetTimeSec, startDate }) {
-  return connection.getFirstAsync(
-    `SELECT runId, localDate, BestEffort.durationSec
-     FROM BestEffort JOIN Run ON id = runId
-     WHERE BestEffort.distanceM = ? AND BestEffort.durationSec < ? AND localDate >= ?
-     ORDER BY BestEffort.durationSec LIMIT 1`,
-    [raceDistanceM, targetTimeSec, startDate],
+/** Counts every finished run when startedAt is null. */
+export async function countRunsAfter(connection, startedAt) {
+  const { runCount } = await connection.getFirstAsync(
+    "SELECT COUNT(*) AS runCount FROM Run WHERE state = 'finished' AND startedAt > ?",
+    [startedAt ?? ''],
   );
+  return runCount;
 }

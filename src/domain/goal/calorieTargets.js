@@ -1,6 +1,6 @@
-import { countDaysBetween, DAYS_PER_WEEK, getMonthRange, getWeekRange } from '../calendar';
-import { sumBy } from '../math';
-import { estimateWorkoutTotals } from '../workoutSteps';
+import { countDaysBetween, DAYS_PER_WEEK, getMonthRange, getWeekRange } from '@/domain/calendar';
+import { sumBy } from '@/domain/math';
+import { estimateWorkoutTotals } from '@/domain/workoutSteps';
 
 function sumWorkoutCalories(workouts, profile) {
   return sumBy(workouts, (workout) => estimateWorkoutTotals(workout.steps, profile).kcal);

@@ -1,3 +1,5 @@
+import { countDaysToRace } from './raceGoal';
+
 const TARGET_PROPERTIES = { weight: ['targetLossKg'], race: ['raceDistanceM', 'targetTimeSec'] };
 
 /**
@@ -10,4 +12,10 @@ export function continuesGoal(currentGoal, newGoal) {
     TARGET_PROPERTIES[newGoal.kind].every((name) => newGoal[name] === currentGoal[name]);
   if (!hasSameTarget || currentGoal.status === 'achieved') return false;
   return newGoal.kind === 'weight' || (newGoal.targetDate ?? null) === currentGoal.targetDate;
+}
+
+/** A weight goal past its date is not finished: a new date continues it. */
+export function isGoalFinished(goal, today) {
+  const daysToRace = countDaysToRace(goal, today);
+  return goal.status === 'achieved' || (daysToRace !== null && daysToRace < 0);
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, getWeekStart } from '../calendar';
+import { countDaysBetween, getWeekStart } from '@/domain/calendar';
 
 function hasRaceDate(goal) {
   return goal.kind === 'race' && goal.targetDate !== null;

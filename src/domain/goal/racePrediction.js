@@ -1,11 +1,11 @@
-import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
+import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
 import {
   compareEfforts,
   findStrongestEffort,
   getPredictionRange,
   predictRaceTime,
-} from '../prediction';
-import { RACE_DISTANCES_M } from '../raceDistances';
+} from '@/domain/prediction';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 
 const HISTORY_WEEK_COUNT = 26;
 

@@ -1,5 +1,6 @@
-import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
-import { sumBy } from '../math';
+import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
+import { sumBy } from '@/domain/math';
+
 import { isRaceDay } from './raceGoal';
 
 function summariseDay({ workouts, runs, isPast }) {

@@ -1,7 +1,7 @@
-import { addLocalDays, countDaysBetween } from '../calendar';
-import { SUGGESTED_INCLINE_PCT } from '../plan/steps/createSteps';
-import { METRES_PER_KM } from '../units';
-import { estimateWorkoutTotals } from '../workoutSteps';
+import { addLocalDays, countDaysBetween } from '@/domain/calendar';
+import { SUGGESTED_INCLINE_PCT } from '@/domain/plan/steps/createSteps';
+import { METRES_PER_KM } from '@/domain/units';
+import { estimateWorkoutTotals } from '@/domain/workoutSteps';
 
 const KCAL_PER_KG = 7700;
 const EASY_RUN_WINDOW_DAYS = 42;

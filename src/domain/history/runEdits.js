@@ -4,11 +4,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { toLocalDate } from '@/domain/calendar';
 import { roundToDecimals } from '@/domain/math';
-import {
-  isRunTooShort,
-  MIN_RUN_DISTANCE_M,
-  MIN_RUN_DURATION_SEC,
-} from '@/domain/recording/recording';
+import { isRunTooShort, MIN_RUN_DISTANCE_M, MIN_RUN_DURATION_SEC } from '@/domain/runLimits';
 import { sumSegmentCalories, sumSegmentDistanceM } from '@/domain/segments';
 import { calculateSpeedKmh, SPEED_LIMITS_KMH } from '@/domain/speed';
 import { SECONDS_PER_HOUR } from '@/domain/units';

@@ -1,4 +1,5 @@
-import { simplifyRoute } from './route';
+import { simplifyRoute } from '@/domain/route';
+
 import { calculateSplits } from './splits';
 import { interpolateDistanceM } from './timeline';
 

@@ -9,8 +9,9 @@
  * @property {object[]} keptSpeeds
  */
 
-import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '../calendar';
-import { clamp } from '../math';
+import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '@/domain/calendar';
+import { clamp } from '@/domain/math';
+
 import { calculateNextContinuousRunMin, getInitialContinuousRunMin } from './continuousRunning';
 import { MIN_WORKOUT_DISTANCE_M, sumTargetDistanceM } from './planDistance';
 import { getRaceDay, getRacePhase } from './racePhase';

@@ -6,7 +6,8 @@
  * @property {number} continuousRunMin
  */
 
-import { isWorkStep } from '../workoutSteps';
+import { isWorkStep } from '@/domain/workoutSteps';
+
 import { SUGGESTED_INCLINE_PCT, sumStepDurationSec } from './steps/createSteps';
 import { buildEasySteps, buildLongSteps } from './steps/enduranceSteps';
 import { buildIntervalSteps, buildTempoSteps, buildTest5kSteps } from './steps/qualitySteps';

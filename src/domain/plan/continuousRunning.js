@@ -1,6 +1,7 @@
 // continuousRunMin is how long the runner can run without walking.
 
-import { clamp } from '../math';
+import { clamp } from '@/domain/math';
+
 import { countDoneWorkouts } from './workoutState';
 
 const MIN_CONTINUOUS_RUN_MIN = 1;

@@ -1,4 +1,4 @@
-import { sumBy } from '../math';
+import { sumBy } from '@/domain/math';
 
 /** Every planned distance is a multiple of this, the finest that a treadmill console shows. */
 export const DISTANCE_INCREMENT_M = 100;

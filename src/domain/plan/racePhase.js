@@ -1,5 +1,5 @@
-import { countDaysBetween, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '../calendar';
-import { RACE_DISTANCES_M } from '../raceDistances';
+import { countDaysBetween, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '@/domain/calendar';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 
 // Shares of the volume before the taper, indexed by the number of weeks until race week.
 const TAPER_SHARES = {

@@ -1,4 +1,5 @@
-import { addLocalDays, DAYS_PER_WEEK } from '../calendar';
+import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
+
 import { getRaceDay } from './racePhase';
 import { isWorkoutOpen } from './workoutState';
 

@@ -1,6 +1,6 @@
 // Days are indexes, from 0 for Monday to 6 for Sunday, in ascending order.
 
-import { DAYS_PER_WEEK } from '../calendar';
+import { DAYS_PER_WEEK } from '@/domain/calendar';
 
 const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
 // Leaves a rest day before the quality session on Thursday and before the long run on Sunday.

@@ -12,9 +12,10 @@
  * @property {import('./buildWorkout').Ability} ability
  */
 
-import { sumBy } from '../math';
-import { calculateDurationSec } from '../speed';
-import { SECONDS_PER_MINUTE } from '../units';
+import { sumBy } from '@/domain/math';
+import { calculateDurationSec } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+
 import { buildWorkout } from './buildWorkout';
 import { isBeginner } from './continuousRunning';
 import { DISTANCE_INCREMENT_M } from './planDistance';

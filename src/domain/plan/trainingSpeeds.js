@@ -1,6 +1,6 @@
-import { predictRaceTime } from '../prediction';
-import { RACE_DISTANCES_M } from '../raceDistances';
-import { calculateSpeedKmh, roundToTreadmillSpeed } from '../speed';
+import { predictRaceTime } from '@/domain/prediction';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
+import { calculateSpeedKmh, roundToTreadmillSpeed } from '@/domain/speed';
 
 const DEFAULT_EASY_SPEED_KMH = 8;
 const MAX_WALK_SPEED_KMH = 5.5;

@@ -7,9 +7,10 @@
  * @property {number} basisDistanceM The distance that the rule started from.
  */
 
-import { clamp } from '../math';
-import { calculateDistanceM } from '../speed';
-import { SECONDS_PER_MINUTE } from '../units';
+import { clamp } from '@/domain/math';
+import { calculateDistanceM } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+
 import { reachesTarget } from './matchRuns';
 import { roundPlanDistance } from './planDistance';
 

@@ -1,5 +1,6 @@
-import { calculateDistanceM } from '../speed';
-import { SECONDS_PER_MINUTE } from '../units';
+import { calculateDistanceM } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+
 import { buildWorkout } from './buildWorkout';
 import { DISTANCE_INCREMENT_M, floorPlanDistance, MIN_WORKOUT_DISTANCE_M } from './planDistance';
 import { sumStepDurationSec } from './steps/createSteps';

@@ -9,8 +9,9 @@
  * @property {number} maxDistanceM
  */
 
-import { sumBy } from '../math';
-import { RACE_DISTANCES_M } from '../raceDistances';
+import { sumBy } from '@/domain/math';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
+
 import { DISTANCE_INCREMENT_M, floorPlanDistance } from './planDistance';
 import { sortDaysByPriority } from './runDays';
 import { findMaxDistanceM, WORKOUT_LIMITS } from './workoutLimits';

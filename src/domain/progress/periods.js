@@ -4,7 +4,7 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
-import { getMonthRange, getWeekRange, parseLocalDate, toLocalDate } from '../calendar';
+import { getMonthRange, getWeekRange, parseLocalDate, toLocalDate } from '@/domain/calendar';
 
 function getYearRange(localDate) {
   const [year] = localDate.split('-');

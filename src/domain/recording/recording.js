@@ -32,9 +32,6 @@ import { NO_PENDING_ROWS } from './pendingRows';
 import { advanceTimer, getElapsedSec, pauseTimer, resumeTimer, startTimer } from './runTimer';
 import { advanceTreadmill, endTreadmillStep } from './treadmillRecording';
 
-export const MIN_RUN_DURATION_SEC = 60;
-export const MIN_RUN_DISTANCE_M = 50;
-
 /**
  * A guided run has `workout` (`{ type, steps }`). A free treadmill run has `settings`
  * (`{ speedKmh, inclinePct }`).
@@ -88,10 +85,6 @@ export function getFinalTotals(recording) {
   const totals = getTotals(recording);
   if (recording.mode === 'treadmill') return totals;
   return { ...totals, kcal: calculateFinalOutdoorKcal(recording) };
-}
-
-export function isRunTooShort({ durationSec, distanceM }) {
-  return durationSec < MIN_RUN_DURATION_SEC || Math.round(distanceM) < MIN_RUN_DISTANCE_M;
 }
 
 /** Returns the rows that a save writes: the pending ones, the open segment and the open step. */

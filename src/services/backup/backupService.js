@@ -1,4 +1,4 @@
-import { selectDataSummary } from '@/storage/backupRepository';
+import { selectDataSummary } from '@/storage/backup/selectDataSummary';
 
 import { deleteAllData, eraseResidualData } from './deleteAllData';
 import { inspectBackup } from './inspectBackup';

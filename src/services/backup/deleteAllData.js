@@ -1,4 +1,4 @@
-import { deleteAllRows, eraseDeletedRows } from '@/storage/backupRepository';
+import { deleteAllRows, eraseDeletedRows } from '@/storage/backup/databaseFile';
 import { selectProfile } from '@/storage/profileRepository';
 
 async function eraseDeletedRowsIfEmpty(connection) {

@@ -1,17 +1,19 @@
 import { assertBackupSize } from '@/domain/backup';
-import { getTotals, isRunTooShort } from '@/domain/recording/recording';
+import { getTotals } from '@/domain/recording/recording';
+import { isRunTooShort } from '@/domain/runLimits';
 import { propagateRunChange } from '@/services/propagateRunChange';
-import { assertIntegrity, assertOnboardingRows, assertTables } from '@/storage/backupChecks';
-import { assertBackupHeader, HEADER_SIZE_BYTES } from '@/storage/backupHeader';
-import { countRunsAfter, selectDataSummary } from '@/storage/backupRepository';
-import { selectTables } from '@/storage/backupSchema';
+import { assertIntegrity, assertOnboardingRows, assertTables } from '@/storage/backup/backupChecks';
+import { assertBackupHeader, HEADER_SIZE_BYTES } from '@/storage/backup/backupHeader';
+import { selectDataSummary } from '@/storage/backup/selectDataSummary';
+import { selectTables } from '@/storage/backup/selectTables';
 import { createDatabase } from '@/storage/database';
 import { deleteRecording, finishRecording, selectRecording } from '@/storage/recordingRepository';
+import { countRunsAfter } from '@/storage/runStatisticsRepository';
 
 /**
  * @typedef {object} InspectedBackup
  * @property {object} file The validated and migrated copy.
- * @property {import('@/storage/backupRepository').DataSummary} summary
+ * @property {import('@/storage/backup/selectDataSummary').DataSummary} summary
  * @property {number} newerRunCount The runs on this phone that started after the backup's last.
  */
 

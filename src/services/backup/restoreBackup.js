@@ -1,7 +1,7 @@
 import { RestoreError } from '@/domain/backup';
-import { assertForeignKeys } from '@/storage/backupChecks';
-import { detachBackup, importBackupRows } from '@/storage/backupImport';
-import { deleteAllRows, truncateWriteAheadLog } from '@/storage/backupRepository';
+import { assertForeignKeys } from '@/storage/backup/backupChecks';
+import { detachBackup, importBackupRows } from '@/storage/backup/backupImport';
+import { deleteAllRows, truncateWriteAheadLog } from '@/storage/backup/databaseFile';
 import { selectRecording } from '@/storage/recordingRepository';
 
 async function assertNoUnfinishedRun(transaction) {

@@ -1,4 +1,4 @@
-import { exportDatabase, selectDataSizeBytes } from '@/storage/backupRepository';
+import { exportDatabase, selectDataSizeBytes } from '@/storage/backup/databaseFile';
 
 const PROGRESS_INTERVAL_MS = 100;
 

@@ -1,6 +1,6 @@
 import { getMonthRange, getWeekRange } from '@/domain/calendar';
 import { calculateCalorieTargets } from '@/domain/goal/calorieTargets';
-import { selectWorkoutsInRange } from '@/storage/planWorkoutRepository';
+import { selectWorkoutsInRange } from '@/storage/plannedWorkoutRepository';
 import { selectRunTotals } from '@/storage/runStatisticsRepository';
 
 async function loadGauge(connection, range, targetKcal) {

@@ -7,15 +7,14 @@ import {
   getEasyRunRange,
 } from '@/domain/goal/weightGoal';
 import { getPredictionRange } from '@/domain/prediction';
+import { loadTrainingSpeeds } from '@/services/plan/loadTrainingSpeeds';
+import { selectGoalEffort } from '@/storage/bestEffortRepository';
 import { selectBaseline } from '@/storage/profileRepository';
 import {
   selectEasyRunTotals,
-  selectGoalEffort,
   selectQualifyingRuns,
   selectRunTotals,
 } from '@/storage/runStatisticsRepository';
-
-import { loadTrainingSpeeds } from '../plan/loadTrainingSpeeds';
 
 async function loadWeightProgress(connection, { goal, week, profile, today }) {
   const { kcal: burnedKcal } = await selectRunTotals(connection, { fromDate: goal.startDate });

@@ -2,10 +2,9 @@ import { getWeekRange } from '@/domain/calendar';
 import { getDayAgenda } from '@/domain/goal/dayAgenda';
 import { summariseWeekDays } from '@/domain/goal/weekDays';
 import { selectCurrentGoal } from '@/storage/goalRepository';
-import { selectRunsToMatch } from '@/storage/planRunRepository';
 import { selectCurrentWeek } from '@/storage/planWeekRepository';
 import { selectProfile } from '@/storage/profileRepository';
-import { hasFinishedRun } from '@/storage/runStatisticsRepository';
+import { hasFinishedRun, selectRunsInRange } from '@/storage/runRepository';
 
 import { loadCalorieGauges } from './loadCalorieGauges';
 import { loadGoalProgress } from './loadGoalProgress';
@@ -15,7 +14,7 @@ export async function loadOverview(connection, today) {
   const profile = await selectProfile(connection);
   const goal = await selectCurrentGoal(connection);
   const week = await selectCurrentWeek(connection);
-  const weekRuns = await selectRunsToMatch(connection, getWeekRange(week.weekStart));
+  const weekRuns = await selectRunsInRange(connection, getWeekRange(week.weekStart));
   return {
     today,
     goal,

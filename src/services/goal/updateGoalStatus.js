@@ -1,6 +1,7 @@
 import { isWeightGoalAchieved } from '@/domain/goal/weightGoal';
+import { selectGoalEffort } from '@/storage/bestEffortRepository';
 import { selectCurrentGoal, updateGoal } from '@/storage/goalRepository';
-import { selectGoalEffort, selectRunTotals } from '@/storage/runStatisticsRepository';
+import { selectRunTotals } from '@/storage/runStatisticsRepository';
 
 async function isGoalAchieved(connection, goal) {
   if (goal.kind === 'race') return (await selectGoalEffort(connection, goal)) !== null;

@@ -8,17 +8,15 @@ import {
   findTotalsError,
   truncateRun,
 } from '@/domain/history/runEdits';
+import { propagateRunChange } from '@/services/propagateRunChange';
+import { selectSegments, truncateRunDetails } from '@/storage/runDetailRepository';
 import {
   deleteRunRow,
   insertPastRun,
   selectFinishedRun,
-  selectSegments,
-  truncateChildRows,
   updateRunTotals,
-} from '@/storage/historyRunRepository';
+} from '@/storage/runRepository';
 import { selectWeightOnDate } from '@/storage/weighInRepository';
-
-import { propagateRunChange } from '../propagateRunChange';
 
 function assertValidTotals({ distanceM, durationSec }) {
   const errorCode = findTotalsError({ distanceM, durationSec });
@@ -65,7 +63,7 @@ export async function shortenRun(transaction, { runId, durationSec, today }) {
     );
   }
   await updateRunTotals(transaction, runId, truncateRun(run, segments, durationSec));
-  await truncateChildRows(transaction, runId, durationSec);
+  await truncateRunDetails(transaction, runId, durationSec);
   await propagateRunChange(transaction, { runId, localDate: run.localDate, today });
 }
 

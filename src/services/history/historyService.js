@@ -1,4 +1,4 @@
-import { selectRunsBefore } from '@/storage/historyRunRepository';
+import { selectRunsBefore } from '@/storage/runRepository';
 
 import { addPastRun, deleteRun, editRunDistance, shortenRun } from './changeRuns';
 import { loadPersonalRecords } from './loadPersonalRecords';

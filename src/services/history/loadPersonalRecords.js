@@ -1,6 +1,7 @@
 import { getRecordDistances } from '@/domain/history/records';
-import { selectFastestEffort, selectLongestRun } from '@/storage/historyAnalysisRepository';
+import { selectFastestEffort } from '@/storage/bestEffortRepository';
 import { selectProfile } from '@/storage/profileRepository';
+import { selectLongestRun } from '@/storage/runStatisticsRepository';
 
 /**
  * @typedef {object} PersonalRecord

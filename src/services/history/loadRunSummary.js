@@ -5,13 +5,14 @@ import {
   findSpeedChanges,
 } from '@/domain/history/stepResults';
 import { buildTreadmillTimeline } from '@/domain/history/timeline';
-import { selectTrackSummary } from '@/storage/historyAnalysisRepository';
-import { selectFinishedRun, selectSegments, selectStepRows } from '@/storage/historyRunRepository';
-import { selectWorkout } from '@/storage/planWorkoutRepository';
+import { loadTrainingSpeeds } from '@/services/plan/loadTrainingSpeeds';
+import { selectWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectProfile } from '@/storage/profileRepository';
+import { selectSegments, selectStepRows } from '@/storage/runDetailRepository';
+import { selectFinishedRun } from '@/storage/runRepository';
+import { selectTrackSummary } from '@/storage/trackSummaryRepository';
 
 import { loadPersonalRecords } from './loadPersonalRecords';
-import { loadTrainingSpeeds } from '../plan/loadTrainingSpeeds';
 
 /**
  * @typedef {object} RunSummary
@@ -21,7 +22,7 @@ import { loadTrainingSpeeds } from '../plan/loadTrainingSpeeds';
  * @property {object[]} stepResults Empty without guidance; see calculateStepResults.
  * @property {object[]} segments As entered, whatever the corrected distance. Empty outdoors.
  * @property {object[]} speedChanges Those that the runner can still keep; see findSpeedChanges.
- * @property {import('@/domain/history/route').RoutePoint[]} route Empty on a treadmill.
+ * @property {import('@/domain/route').RoutePoint[]} route Empty on a treadmill.
  * @property {import('./loadPersonalRecords').PersonalRecord[]} records Those that this run holds.
  */
 

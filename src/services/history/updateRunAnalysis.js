@@ -1,13 +1,10 @@
 import { findBestEfforts } from '@/domain/history/records';
 import { buildOutdoorTimeline, buildTreadmillTimeline } from '@/domain/history/timeline';
 import { summariseTrack } from '@/domain/history/trackSummary';
-import { replaceBestEfforts, upsertTrackSummary } from '@/storage/historyAnalysisRepository';
-import {
-  selectFinishedRun,
-  selectSegments,
-  selectStepRows,
-  selectTrackPoints,
-} from '@/storage/historyRunRepository';
+import { replaceBestEfforts } from '@/storage/bestEffortRepository';
+import { selectSegments, selectStepRows, selectTrackPoints } from '@/storage/runDetailRepository';
+import { selectFinishedRun } from '@/storage/runRepository';
+import { upsertTrackSummary } from '@/storage/trackSummaryRepository';
 
 async function analyseTreadmillRun(transaction, run) {
   const timeline = buildTreadmillTimeline(run, await selectSegments(transaction, run.id));

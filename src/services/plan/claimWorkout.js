@@ -1,6 +1,6 @@
 import { getDayIndex, getWeekStart } from '@/domain/calendar';
+import { selectWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectWeek } from '@/storage/planWeekRepository';
-import { selectWorkout } from '@/storage/planWorkoutRepository';
 
 import { saveWorkoutDay } from './moveWorkout';
 

@@ -1,7 +1,7 @@
 import { getWeekRange } from '@/domain/calendar';
 import { buildNextWeek } from '@/domain/plan/buildPlanWeek';
-import { hasUnfinishedRun } from '@/storage/planRunRepository';
 import { selectCurrentWeek, updateWeek } from '@/storage/planWeekRepository';
+import { hasUnfinishedRun } from '@/storage/runRepository';
 
 import { loadPlanInputs } from './loadPlanInputs';
 import { saveNewWeek } from './saveWeek';

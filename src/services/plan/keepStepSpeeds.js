@@ -2,9 +2,9 @@ import { sumTargetDistanceM } from '@/domain/plan/planDistance';
 import { getSpeedName } from '@/domain/plan/trainingSpeeds';
 import { rebuildWithinLimits } from '@/domain/plan/workoutLimits';
 import { isWorkoutOpen } from '@/domain/plan/workoutState';
-import { upsertKeptSpeed } from '@/storage/planSpeedRepository';
+import { upsertKeptSpeed } from '@/storage/keptSpeedRepository';
+import { updateWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectCurrentWeek, updateWeek } from '@/storage/planWeekRepository';
-import { updateWorkout } from '@/storage/planWorkoutRepository';
 
 import { loadTrainingSpeeds } from './loadTrainingSpeeds';
 

@@ -1,7 +1,7 @@
 import { calculateReferenceSpeed } from '@/domain/plan/trainingSpeeds';
 import { getPredictionRange } from '@/domain/prediction';
 import { selectCurrentGoal } from '@/storage/goalRepository';
-import { selectKeptSpeeds } from '@/storage/planSpeedRepository';
+import { selectKeptSpeeds } from '@/storage/keptSpeedRepository';
 import { selectBaseline, selectProfile } from '@/storage/profileRepository';
 import { selectQualifyingRuns } from '@/storage/runStatisticsRepository';
 

@@ -1,5 +1,5 @@
 import { calculateTrainingSpeeds } from '@/domain/plan/trainingSpeeds';
-import { selectKeptSpeeds } from '@/storage/planSpeedRepository';
+import { selectKeptSpeeds } from '@/storage/keptSpeedRepository';
 import { selectCurrentWeek } from '@/storage/planWeekRepository';
 
 /** Returns the speeds of the current week's workouts, or null before onboarding. */

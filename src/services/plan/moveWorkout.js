@@ -1,7 +1,7 @@
 import { listMoveTargets } from '@/domain/plan/rearrangeWorkouts';
 import { isWorkoutOpen } from '@/domain/plan/workoutState';
+import { updateWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectCurrentWeek } from '@/storage/planWeekRepository';
-import { updateWorkout } from '@/storage/planWorkoutRepository';
 
 import { updateWeekProgress } from './updateWeekProgress';
 

@@ -1,5 +1,5 @@
+import { selectWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectCurrentWeek, selectWeek } from '@/storage/planWeekRepository';
-import { selectWorkout } from '@/storage/planWorkoutRepository';
 
 import { closeDueWeeks, findDueWeek } from './closeWeeks';
 import { keepStepSpeeds } from './keepStepSpeeds';

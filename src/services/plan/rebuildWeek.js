@@ -2,7 +2,7 @@ import { addLocalDays, getWeekStart } from '@/domain/calendar';
 import { buildNextWeek, buildStartingWeek } from '@/domain/plan/buildPlanWeek';
 import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { countDoneWorkouts } from '@/domain/plan/workoutState';
-import { deleteKeptSpeeds } from '@/storage/planSpeedRepository';
+import { deleteKeptSpeeds } from '@/storage/keptSpeedRepository';
 import { selectCurrentWeek, selectWeek } from '@/storage/planWeekRepository';
 
 import { loadPlanInputs } from './loadPlanInputs';

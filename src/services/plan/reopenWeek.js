@@ -3,8 +3,8 @@
 // week, and never reopens one.
 
 import { addLocalDays, getWeekRange } from '@/domain/calendar';
-import { hasRunAfter } from '@/storage/planRunRepository';
 import { deleteWeeksAfter, selectWeek, updateWeek } from '@/storage/planWeekRepository';
+import { hasRunAfter } from '@/storage/runRepository';
 
 import { updateWeekProgress } from './updateWeekProgress';
 

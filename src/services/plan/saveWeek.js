@@ -1,8 +1,8 @@
 import { sumTargetDistanceM } from '@/domain/plan/planDistance';
 import { omitReplacedWorkouts } from '@/domain/plan/rearrangeWorkouts';
 import { isWorkoutOpen } from '@/domain/plan/workoutState';
+import { deleteWorkout, insertWorkout } from '@/storage/plannedWorkoutRepository';
 import { insertWeek, updateWeek } from '@/storage/planWeekRepository';
-import { deleteWorkout, insertWorkout } from '@/storage/planWorkoutRepository';
 
 import { updateWeekProgress } from './updateWeekProgress';
 

@@ -1,16 +1,16 @@
 import { getWeekRange } from '@/domain/calendar';
 import { sumBy } from '@/domain/math';
 import { matchRuns } from '@/domain/plan/matchRuns';
-import { selectRunsToMatch, updateRunWorkout } from '@/storage/planRunRepository';
+import { updateWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectWeek, updateWeek } from '@/storage/planWeekRepository';
-import { updateWorkout } from '@/storage/planWorkoutRepository';
+import { selectRunsInRange, updateRunWorkout } from '@/storage/runRepository';
 
 /** Derives the week's total, its workouts' states and its runs' matches from its finished runs. */
 export async function updateWeekProgress(transaction, weekStart) {
   const week = await selectWeek(transaction, weekStart);
   // A run can be dated before the plan began.
   if (!week) return;
-  const runs = await selectRunsToMatch(transaction, getWeekRange(weekStart));
+  const runs = await selectRunsInRange(transaction, getWeekRange(weekStart));
   const { workoutIdByRunId, runIdByWorkoutId } = matchRuns(runs, week.workouts);
 
   for (const run of runs) {

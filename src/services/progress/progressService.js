@@ -1,7 +1,10 @@
 import { sumBy } from '@/domain/math';
 import { getBucketUnit, listBucketDates } from '@/domain/progress/periods';
-import { selectBucketDistances, selectLifetimeTotals } from '@/storage/progressRepository';
-import { selectRunTotals } from '@/storage/runStatisticsRepository';
+import {
+  selectBucketDistances,
+  selectLifetimeTotals,
+  selectRunTotals,
+} from '@/storage/runStatisticsRepository';
 
 /** `buckets` has a `{ startDate, distanceM }` for every bar, including those without a run. */
 async function loadDistanceChart(connection, period) {

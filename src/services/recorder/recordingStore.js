@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import { extendRoute } from '@/domain/history/route';
 import { toLiveRun } from '@/domain/recording/liveRun';
 import { dequeueRows } from '@/domain/recording/pendingRows';
+import { extendRoute } from '@/domain/route';
 
 /**
  * @typedef {object} RecorderState
  * @property {import('@/domain/recording/liveRun').LiveRun|null} run Replaced on every tick, batch
  *   of fixes and command. A restored run is first published with its saved totals.
- * @property {import('@/domain/history/route').RoutePoint[]} route Simplified for drawing.
+ * @property {import('@/domain/route').RoutePoint[]} route Simplified for drawing.
  * @property {number|null} finishedRunId Set from a saved finish until the next run.
  */
 

@@ -1,9 +1,5 @@
-import {
-  getTotals,
-  isRunTooShort,
-  pauseRecording,
-  startRecording,
-} from '@/domain/recording/recording';
+import { getTotals, pauseRecording, startRecording } from '@/domain/recording/recording';
+import { isRunTooShort } from '@/domain/runLimits';
 import { roundStepSpeeds } from '@/domain/workoutSteps';
 import { claimWorkout } from '@/services/plan/claimWorkout';
 import { propagateRunChange } from '@/services/propagateRunChange';

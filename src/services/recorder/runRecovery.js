@@ -1,8 +1,8 @@
-import { extendRoute } from '@/domain/history/route';
 import { interruptRecording, resolveInterruptedRun } from '@/domain/recording/interruptedRun';
+import { extendRoute } from '@/domain/route';
 import { i18n } from '@/shared/i18n/i18n';
-import { selectTrackPoints } from '@/storage/historyRunRepository';
 import { selectRecording } from '@/storage/recordingRepository';
+import { selectTrackPoints } from '@/storage/runDetailRepository';
 
 /** Handles a run after a kill or a time in the background. The recorder serialises the calls. */
 export function createRunRecovery(context, { recordingStore, saver, lifecycle }) {

@@ -1,8 +1,8 @@
 // Each function returns a react-hook-form `validate` rule, which yields true or the error message.
 
+import { WEIGHT_LIMITS_KG } from '@/domain/profileLimits';
 import { getDisplaySpeedLimits, INCLINE_LIMITS_PCT } from '@/domain/speed';
 import { toRoundedDisplayWeight } from '@/domain/units';
-import { WEIGHT_LIMITS_KG } from '@/domain/weight';
 import { i18n } from '@/shared/i18n/i18n';
 
 import { getUnitLabel } from './formatQuantity';

@@ -1,4 +1,5 @@
-import { runInTransaction } from '../runInTransaction';
+import { runInTransaction } from '@/storage/runInTransaction';
+
 import { HISTORY_TABLES_SQL } from './version1/historyTables';
 import { PLAN_TABLES_SQL } from './version1/planTables';
 import { PROFILE_TABLES_SQL } from './version1/profileTables';

@@ -1,5 +1,5 @@
-import { sumBy } from '../../math';
-import { getStepDistanceM, getStepDurationSec } from '../../workoutSteps';
+import { sumBy } from '@/domain/math';
+import { getStepDistanceM, getStepDurationSec } from '@/domain/workoutSteps';
 
 export const SUGGESTED_INCLINE_PCT = 1;
 

@@ -1,6 +1,7 @@
-import { calculateDistanceM, calculateDurationSec } from '../../speed';
-import { SECONDS_PER_MINUTE } from '../../units';
-import { DISTANCE_INCREMENT_M, roundPlanDistance } from '../planDistance';
+import { DISTANCE_INCREMENT_M, roundPlanDistance } from '@/domain/plan/planDistance';
+import { calculateDistanceM, calculateDurationSec } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+
 import { createStep, repeatSteps, sumStepDistanceM } from './createSteps';
 
 const WALK_BREAK_SEC = 60;

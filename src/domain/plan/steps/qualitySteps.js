@@ -1,7 +1,8 @@
-import { RACE_DISTANCES_M } from '../../raceDistances';
-import { calculateDistanceM, calculateDurationSec } from '../../speed';
-import { SECONDS_PER_MINUTE } from '../../units';
-import { roundPlanDistance } from '../planDistance';
+import { roundPlanDistance } from '@/domain/plan/planDistance';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
+import { calculateDistanceM, calculateDurationSec } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+
 import { alternateSteps, createStep, sumStepDistanceM } from './createSteps';
 
 // The warm-up's share of the distance outside the main steps. The cool-down takes the rest.

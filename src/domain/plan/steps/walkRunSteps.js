@@ -1,8 +1,9 @@
-import { clamp } from '../../math';
-import { calculateDistanceM, calculateDurationSec } from '../../speed';
-import { SECONDS_PER_MINUTE } from '../../units';
-import { getStepDistanceM } from '../../workoutSteps';
-import { isBeginner } from '../continuousRunning';
+import { clamp } from '@/domain/math';
+import { isBeginner } from '@/domain/plan/continuousRunning';
+import { calculateDistanceM, calculateDurationSec } from '@/domain/speed';
+import { SECONDS_PER_MINUTE } from '@/domain/units';
+import { getStepDistanceM } from '@/domain/workoutSteps';
+
 import { alternateSteps, createStep, sumStepDistanceM } from './createSteps';
 
 const DURATION_INCREMENT_SEC = 30;

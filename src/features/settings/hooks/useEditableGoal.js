@@ -1,4 +1,4 @@
-import { isGoalFinished } from '@/domain/goal/goalCompletion';
+import { isGoalFinished } from '@/domain/goal/goalChange';
 import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 
 async function loadEditableGoal(services) {

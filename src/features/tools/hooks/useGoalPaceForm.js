@@ -1,4 +1,8 @@
-import { calculateGoalPace, CUSTOM_DISTANCE_LIMITS, getGoalTimeLimitsSec } from '@/domain/goalPace';
+import {
+  calculateGoalPace,
+  CUSTOM_DISTANCE_LIMITS,
+  getGoalTimeLimitsSec,
+} from '@/domain/goal/goalPace';
 import { getRaceKey, RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { fromDisplayDistance } from '@/domain/units';
 import { useProfile } from '@/shared/hooks/useProfile';

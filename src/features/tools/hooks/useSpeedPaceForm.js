@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { calculateGoalPace } from '@/domain/goalPace';
+import { calculateGoalPace } from '@/domain/goal/goalPace';
 import { calculatePaceSec, calculateSpeedKmh, getDisplaySpeedLimits } from '@/domain/speed';
 import { fromDisplaySpeed, getUnitLengthM, SECONDS_PER_HOUR } from '@/domain/units';
 import { useProfile } from '@/shared/hooks/useProfile';

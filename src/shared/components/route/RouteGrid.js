@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { splitIntoPolylines } from '@/domain/history/route';
+import { splitIntoPolylines } from '@/domain/route';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { colors } from '@/shared/theme/tokens';
 

@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { splitIntoPolylines } from '@/domain/history/route';
+import { splitIntoPolylines } from '@/domain/route';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServices } from '@/shared/hooks/useServices';
 import { space } from '@/shared/theme/tokens';

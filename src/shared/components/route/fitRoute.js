@@ -1,4 +1,4 @@
-import { projectRoute } from '@/domain/history/route';
+import { projectRoute } from '@/domain/route';
 
 // Keeps the first metres of a live route, which are mostly GPS noise, from filling the view.
 const MIN_EXTENT_M = 150;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
-import { getEarliestTargetDate } from '@/domain/goalLimits';
-import { calculateGoalPace } from '@/domain/goalPace';
+import { getEarliestTargetDate } from '@/domain/goal/goalLimits';
+import { calculateGoalPace } from '@/domain/goal/goalPace';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { ChoiceChips } from '@/shared/components/ChoiceChips';
 import { ChoiceField } from '@/shared/components/form/ChoiceField';

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, DAYS_PER_WEEK, parseLocalDate } from '@/domain/calendar';
-import { getEarliestTargetDate } from '@/domain/goalLimits';
+import { getEarliestTargetDate } from '@/domain/goal/goalLimits';
 import { DateField } from '@/shared/components/form/DateField';
 import { NumberField } from '@/shared/components/form/NumberField';
 import { useToday } from '@/shared/hooks/useToday';

@@ -7,7 +7,7 @@ import {
   MIN_HEALTHY_BMI,
   MIN_LOSS_KG,
   TARGET_TIME_LIMITS_HOURS,
-} from '@/domain/goalLimits';
+} from '@/domain/goal/goalLimits';
 import { SECONDS_PER_HOUR, toDisplayWeight, toRoundedDisplayWeight } from '@/domain/units';
 import { i18n } from '@/shared/i18n/i18n';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
-import { getEarliestTargetDate } from '@/domain/goalLimits';
+import { getEarliestTargetDate } from '@/domain/goal/goalLimits';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { DateField } from '@/shared/components/form/DateField';

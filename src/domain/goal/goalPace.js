@@ -1,6 +1,11 @@
-import { roundToDecimals } from './math';
-import { calculateDurationSec, calculateSpeedKmh, getDisplaySpeedLimits } from './speed';
-import { fromDisplayDistance, fromDisplaySpeed, toDisplayDistance, toDisplaySpeed } from './units';
+import { roundToDecimals } from '@/domain/math';
+import { calculateDurationSec, calculateSpeedKmh, getDisplaySpeedLimits } from '@/domain/speed';
+import {
+  fromDisplayDistance,
+  fromDisplaySpeed,
+  toDisplayDistance,
+  toDisplaySpeed,
+} from '@/domain/units';
 
 /** In kilometres or miles, whichever the user has chosen. */
 export const CUSTOM_DISTANCE_LIMITS = { min: 0.1, max: 100 };

@@ -1,6 +1,6 @@
-import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from './calendar';
-import { roundToDecimals } from './math';
-import { RACE_DISTANCES_M } from './raceDistances';
+import { addLocalDays, countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendar';
+import { roundToDecimals } from '@/domain/math';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 
 export const MIN_DAYS_TO_TARGET = 14;
 export const MAX_WEEKLY_LOSS_KG = 1;

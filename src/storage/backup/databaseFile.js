@@ -1,36 +1,4 @@
-import { selectTables } from './backupSchema';
-import { selectCurrentGoal } from './goalRepository';
-
-/**
- * @typedef {object} DataSummary What the app's database or a backup holds.
- * @property {object} goal
- * @property {'km'|'mi'} units
- * @property {number} weekCount
- * @property {number} runCount
- * @property {number} distanceM
- * @property {string|null} lastRunDate A local date.
- * @property {string|null} lastRunStartedAt
- */
-
-/** @returns {Promise<DataSummary>} */
-export async function selectDataSummary(connection) {
-  const totals = await connection.getFirstAsync(
-    `SELECT (SELECT units FROM Profile) AS units, (SELECT COUNT(*) FROM PlanWeek) AS weekCount,
-       COUNT(*) AS runCount, TOTAL(distanceM) AS distanceM,
-       MAX(localDate) AS lastRunDate, MAX(startedAt) AS lastRunStartedAt
-     FROM Run WHERE state = 'finished'`,
-  );
-  return { ...totals, goal: await selectCurrentGoal(connection) };
-}
-
-/** Counts every finished run when startedAt is null. */
-export async function countRunsAfter(connection, startedAt) {
-  const { runCount } = await connection.getFirstAsync(
-    "SELECT COUNT(*) AS runCount FROM Run WHERE state = 'finished' AND startedAt > ?",
-    [startedAt ?? ''],
-  );
-  return runCount;
-}
+import { selectTables } from './selectTables';
 
 /** Returns the size of the pages in use, which a copy does not exceed. */
 export async function selectDataSizeBytes(connection) {

@@ -1,9 +1,4 @@
-import {
-  extendRoute,
-  projectRoute,
-  simplifyRoute,
-  splitIntoPolylines,
-} from '@/domain/history/route';
+import { extendRoute, projectRoute, simplifyRoute, splitIntoPolylines } from '@/domain/route';
 import { buildFix } from '@test/helpers/generateTrack';
 
 function buildPoint({ northM, eastM, polylineIndex = 0 }) {

@@ -1,4 +1,4 @@
-import { selectWorkoutsInRange } from '@/storage/planWorkoutRepository';
+import { selectWorkoutsInRange } from '@/storage/plannedWorkoutRepository';
 import { closeWeeksAt, launchTwentyKmPlan } from '@test/helpers/planScenarios';
 
 describe('selectWorkoutsInRange', () => {

@@ -1,6 +1,5 @@
 import { RestoreError } from '@/domain/backup';
-
-import { APPLICATION_ID, SCHEMA_VERSION } from './migrations/migrateDatabase';
+import { APPLICATION_ID, SCHEMA_VERSION } from '@/storage/migrations/migrateDatabase';
 
 export const HEADER_SIZE_BYTES = 100;
 

@@ -1,7 +1,7 @@
+import { selectTables } from './selectTables';
+
 // Rows move between the files inside SQLite and never pass through JavaScript. Table and column
 // names come from the app's own schema, never from the backup's.
-
-import { selectTables } from './backupSchema';
 
 // Sets how often progress is reported, and bounds the statement journal, which is held in memory.
 const BATCH_ROW_COUNT = 10_000;

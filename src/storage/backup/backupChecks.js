@@ -2,7 +2,7 @@
 
 import { RestoreError } from '@/domain/backup';
 
-import { selectTables } from './backupSchema';
+import { selectTables } from './selectTables';
 
 /** Verifies every page, index and constraint, in time proportional to the file's size. */
 export async function assertIntegrity(connection) {

@@ -2,7 +2,7 @@ import {
   getEarliestTargetDate,
   getMaxHealthyLossKg,
   getMaxLossByDateKg,
-} from '@/domain/goalLimits';
+} from '@/domain/goal/goalLimits';
 
 const TODAY = '2027-03-15';
 

@@ -1,4 +1,4 @@
-import { calculateGoalPace, getGoalTimeLimitsSec } from '@/domain/goalPace';
+import { calculateGoalPace, getGoalTimeLimitsSec } from '@/domain/goal/goalPace';
 
 describe('calculateGoalPace', () => {
   it.each([

@@ -1,9 +1,9 @@
-// Finished runs and their child rows.
+import { MAX_LOCAL_DATE } from '@/domain/calendar';
 
 import { insertRow, updateRow } from './rowStatements';
 
 // Sorts after every run.
-const FIRST_PAGE_CURSOR = { localDate: '9999-12-31', startedAt: '', id: 0 };
+const FIRST_PAGE_CURSOR = { localDate: MAX_LOCAL_DATE, startedAt: '', id: 0 };
 
 /** Returns null unless runId is a finished run. plannedSteps is empty without guidance. */
 export async function selectFinishedRun(connection, runId) {
@@ -32,25 +32,32 @@ export function selectRunsBefore(connection, cursor, rowCount) {
   );
 }
 
-export function selectSegments(connection, runId) {
+/** Returns the finished runs from fromDate to toDate inclusive, oldest first. */
+export function selectRunsInRange(connection, { fromDate, toDate }) {
   return connection.getAllAsync(
-    'SELECT startSec, endSec, speedKmh, inclinePct FROM RunSegment WHERE runId = ? ORDER BY startSec',
-    [runId],
+    `SELECT id, localDate, distanceM, durationSec, plannedWorkoutId
+     FROM Run WHERE state = 'finished' AND localDate BETWEEN ? AND ?
+     ORDER BY localDate, startedAt`,
+    [fromDate, toDate],
   );
 }
 
-export function selectStepRows(connection, runId) {
-  return connection.getAllAsync(
-    'SELECT stepIndex, startSec, endSec FROM RunStep WHERE runId = ? ORDER BY stepIndex',
-    [runId],
-  );
+export async function hasFinishedRun(connection) {
+  const row = await connection.getFirstAsync("SELECT id FROM Run WHERE state = 'finished' LIMIT 1");
+  return row !== null;
 }
 
-export function selectTrackPoints(connection, runId) {
-  return connection.getAllAsync(
-    'SELECT lat, lon, polylineIndex, elapsedMs, distanceM FROM TrackPoint WHERE runId = ? ORDER BY t',
-    [runId],
+export async function hasUnfinishedRun(connection, { fromDate, toDate }) {
+  const row = await connection.getFirstAsync(
+    "SELECT id FROM Run WHERE state IN ('active', 'paused') AND localDate BETWEEN ? AND ?",
+    [fromDate, toDate],
   );
+  return row !== null;
+}
+
+export async function hasRunAfter(connection, localDate) {
+  const row = await connection.getFirstAsync('SELECT id FROM Run WHERE localDate > ?', [localDate]);
+  return row !== null;
 }
 
 /** Returns the new run's id. */
@@ -64,18 +71,8 @@ export function updateRunTotals(connection, runId, { endedAt, durationSec, dista
   return updateRow(connection, 'Run', runId, { endedAt, durationSec, distanceM, kcal });
 }
 
-/** Removes everything after durationSec from the run's segments and steps. */
-export async function truncateChildRows(connection, runId, durationSec) {
-  for (const tableName of ['RunSegment', 'RunStep']) {
-    await connection.runAsync(`DELETE FROM ${tableName} WHERE runId = ? AND startSec >= ?`, [
-      runId,
-      durationSec,
-    ]);
-    await connection.runAsync(`UPDATE ${tableName} SET endSec = MIN(endSec, ?) WHERE runId = ?`, [
-      durationSec,
-      runId,
-    ]);
-  }
+export function updateRunWorkout(connection, runId, plannedWorkoutId) {
+  return updateRow(connection, 'Run', runId, { plannedWorkoutId });
 }
 
 export async function deleteRunRow(connection, runId) {
