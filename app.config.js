@@ -82,6 +82,7 @@ module.exports = {
     './plugins/withoutUnusedAndroidPermissions',
     './plugins/withoutICloudBackup',
     './plugins/withAccentColor',
+    './plugins/withMoveTaskToBack',
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
