@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
@@ -56,6 +56,15 @@ describe('RouteMap', () => {
       { latitude: 51.5, longitude: -0.2 },
       { latitude: 51.6, longitude: 0 },
     ]);
+  });
+
+  it('renders the polylines last, so that a new one is appended', () => {
+    render(<RouteMap polylines={ROUTE_WITH_PAUSE} />);
+
+    const childTypes = screen.UNSAFE_root.findAll(({ type }) =>
+      [Marker, Polyline].includes(type),
+    ).map(({ type }) => type);
+    expect(childTypes).toEqual([Marker, Marker, Polyline, Polyline]);
   });
 
   it('shows the whole route with a margin', () => {

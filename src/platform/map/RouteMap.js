@@ -8,7 +8,7 @@ import { calculateRegion } from './calculateRegion';
 import { DARK_MAP_STYLE } from './darkMapStyle';
 
 const ROUTE_STROKE_WIDTH = 5;
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Google Maps crashes when it is mounted without an API key. Apple Maps needs none. */
 export function isMapAvailable() {
@@ -21,7 +21,7 @@ function toCoordinate({ lat, lon }) {
 
 function RouteMarker({ point, style }) {
   return (
-    <Marker coordinate={toCoordinate(point)} anchor={CENTRE_ANCHOR}>
+    <Marker coordinate={toCoordinate(point)} anchor={CENTER_ANCHOR}>
       <View style={[styles.marker, style]} />
     </Marker>
   );
@@ -48,6 +48,9 @@ export function RouteMap({ polylines, isLive, onReady, style }) {
       onMapReady={onReady}
       style={style}
     >
+      <RouteMarker point={points[0]} style={styles.startMarker} />
+      <RouteMarker point={points.at(-1)} style={isLive ? styles.liveMarker : styles.endMarker} />
+      {/* Last, because on Android an inserted child overwrites the one at its index. */}
       {polylines.map((polyline, polylineIndex) => (
         <Polyline
           key={polylineIndex}
@@ -58,8 +61,6 @@ export function RouteMap({ polylines, isLive, onReady, style }) {
           lineJoin="round"
         />
       ))}
-      <RouteMarker point={points[0]} style={styles.startMarker} />
-      <RouteMarker point={points.at(-1)} style={isLive ? styles.liveMarker : styles.endMarker} />
     </MapView>
   );
 }

@@ -10,7 +10,7 @@ function calculateExtent(valuesDeg) {
   const minDeg = Math.min(...valuesDeg);
   const maxDeg = Math.max(...valuesDeg);
   return {
-    centreDeg: (minDeg + maxDeg) / 2,
+    centerDeg: (minDeg + maxDeg) / 2,
     spanDeg: clamp((maxDeg - minDeg) * PADDING_FACTOR, MIN_SPAN_DEG, MAX_SPAN_DEG),
   };
 }
@@ -20,8 +20,8 @@ export function calculateRegion(points) {
   const latitudeExtent = calculateExtent(points.map((point) => point.lat));
   const longitudeExtent = calculateExtent(points.map((point) => point.lon));
   return {
-    latitude: latitudeExtent.centreDeg,
-    longitude: longitudeExtent.centreDeg,
+    latitude: latitudeExtent.centerDeg,
+    longitude: longitudeExtent.centerDeg,
     latitudeDelta: latitudeExtent.spanDeg,
     longitudeDelta: longitudeExtent.spanDeg,
   };
