@@ -3,10 +3,12 @@ import { Linking } from 'react-native';
 import { APP_LINKS } from '@/domain/appLinks';
 
 import { logger } from './logger';
+import { consumeLastTap } from './notifications/localNotification';
 import { subscribeToNotificationTaps } from './notifications/notifications';
 
 async function deliverLaunchUrl(listener) {
-  const url = await Linking.getInitialURL();
+  // The tap has priority, because Android recreates a killed activity with its original URL.
+  const url = consumeLastTap() ? APP_LINKS.liveRun : await Linking.getInitialURL();
   if (url) listener(url);
 }
 

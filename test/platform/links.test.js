@@ -44,12 +44,20 @@ describe('links', () => {
     expect(urls).toEqual(['treadline://run']);
   });
 
-  it('consumes the notification tap that launched the app', async () => {
+  it('prefers the notification tap that launched the app to the launch URL', async () => {
+    Linking.getInitialURL.mockResolvedValue('treadline://home');
     Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
 
     const urls = await collectUrls();
 
     expect(urls).toEqual(['treadline://run']);
+  });
+
+  it('clears the notification tap that launched the app', async () => {
+    Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'default' });
+
+    await collectUrls();
+
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
   });
 });

@@ -62,14 +62,17 @@ export function dismissNotification() {
   return Notifications.dismissNotificationAsync(NOTIFICATION_ID);
 }
 
-/** Also calls `listener` at once if a tap launched the app. */
-export function subscribeToTaps(listener) {
-  function handleResponse() {
-    Notifications.clearLastNotificationResponse();
-    listener();
-  }
+/** Clears the tap that expo-notifications stores, and returns whether there was one. */
+export function consumeLastTap() {
+  const hasTap = Boolean(Notifications.getLastNotificationResponse());
+  Notifications.clearLastNotificationResponse();
+  return hasTap;
+}
 
-  if (Notifications.getLastNotificationResponse()) handleResponse();
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+export function subscribeToTaps(listener) {
+  const subscription = Notifications.addNotificationResponseReceivedListener(() => {
+    consumeLastTap();
+    listener();
+  });
   return () => subscription.remove();
 }
