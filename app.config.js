@@ -1,5 +1,5 @@
 const { version } = require('./package.json');
-const text = require('./src/shared/i18n/en/device.json');
+const deviceTexts = require('./src/shared/i18n/en/device.json');
 const { colors } = require('./src/shared/theme/tokens');
 
 const APPLICATION_ID = 'app.treadline';
@@ -30,8 +30,8 @@ const android = {
 };
 
 const locationOptions = {
-  locationWhenInUsePermission: text.permissions.location,
-  locationAlwaysAndWhenInUsePermission: text.permissions.backgroundLocation,
+  locationWhenInUsePermission: deviceTexts.permissions.location,
+  locationAlwaysAndWhenInUsePermission: deviceTexts.permissions.backgroundLocation,
   locationAlwaysPermission: false,
   motionUsagePermission: false,
   isIosBackgroundLocationEnabled: true,
@@ -49,8 +49,8 @@ const widgetOptions = {
   widgets: [
     {
       name: 'WeeklyProgress',
-      label: text.widget.label,
-      description: text.widget.description,
+      label: deviceTexts.widget.label,
+      description: deviceTexts.widget.description,
       previewImage: './assets/widget-preview.png',
       minWidth: '250dp',
       minHeight: '110dp',
@@ -64,7 +64,7 @@ const widgetOptions = {
 };
 
 module.exports = {
-  name: text.appName,
+  name: deviceTexts.appName,
   slug: 'treadline',
   version,
   scheme: 'treadline',

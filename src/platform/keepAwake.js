@@ -5,12 +5,12 @@ const KEEP_AWAKE_TAG = 'treadmill-run';
 
 const mutex = new Mutex();
 
-async function updateTag(isEnabled) {
+async function updateKeepAwakeTag(isEnabled) {
   // Released first, because Android ignores an activation while a destroyed activity's tag is held.
   await deactivateKeepAwake(KEEP_AWAKE_TAG);
   if (isEnabled) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 }
 
 export const keepAwake = {
-  setEnabled: (isEnabled) => mutex.runExclusive(() => updateTag(isEnabled)),
+  setEnabled: (isEnabled) => mutex.runExclusive(() => updateKeepAwakeTag(isEnabled)),
 };

@@ -1,4 +1,4 @@
-// Written out because Jest's automock loads the real module, which needs its native half.
+// Written out because Jest's automock loads the library, which requires its native module.
 
 export const AndroidImportance = { LOW: 4 };
 export const addNotificationResponseReceivedListener = jest.fn();

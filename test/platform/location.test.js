@@ -133,7 +133,7 @@ describe('location task', () => {
     ]);
   });
 
-  it('awaits recordFixes', async () => {
+  it('rejects when recordFixes rejects', async () => {
     const recordFixes = jest.fn().mockRejectedValue(new Error('database is locked'));
 
     const taskResult = runLocationTask(recordFixes, { data: { locations: [] } });

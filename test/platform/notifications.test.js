@@ -12,7 +12,7 @@ import {
 
 jest.mock('expo-notifications', () => require('./expoNotificationsMock'));
 
-// Only the native half of notify-kit is mocked, so that its own validation checks the options.
+// Only notify-kit's native module is mocked, so that its own validation checks the options.
 const nativeNotifyKit = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
@@ -72,9 +72,9 @@ describe('local notification', () => {
   it('lists a foreground notification without a banner, sound or badge', async () => {
     await notifications.show(PAUSED_RUN);
 
-    const behaviour = await runForegroundHandler();
+    const behavior = await runForegroundHandler();
 
-    expect(behaviour).toEqual({
+    expect(behavior).toEqual({
       shouldShowList: true,
       shouldShowBanner: false,
       shouldPlaySound: false,
@@ -86,9 +86,9 @@ describe('local notification', () => {
     await notifications.show(PAUSED_RUN);
     await notifications.clear();
 
-    const behaviour = await runForegroundHandler();
+    const behavior = await runForegroundHandler();
 
-    expect(behaviour.shouldShowList).toBe(false);
+    expect(behavior.shouldShowList).toBe(false);
   });
 
   it('requests permission for alerts only', async () => {
@@ -106,10 +106,10 @@ describe('local notification', () => {
     const [clearOrder] = Notifications.dismissNotificationAsync.mock.invocationCallOrder;
     expect(showOrder).toBeLessThan(clearOrder);
   });
+});
 
-  it('has a foreground service on Android only', () => {
-    expect(notifications.hasForegroundService).toBe(Platform.select({ android: true, ios: false }));
-  });
+it('has a foreground service on Android only', () => {
+  expect(notifications.hasForegroundService).toBe(Platform.select({ android: true, ios: false }));
 });
 
 if (Platform.OS === 'android') {

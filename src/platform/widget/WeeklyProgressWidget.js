@@ -11,8 +11,8 @@ import { applyOpacity, colors, fontFamilies, iconSizes, radii, space } from '@/s
 
 const MIN_REGULAR_HEIGHT_DP = 160;
 // The library cannot align baselines, so baselineOffset raises the text beside the distance.
-const REGULAR_SIZES = { padding: space.card, gap: space.stack, distance: 44, baselineOffset: 10 };
-const COMPACT_SIZES = { padding: space.small, gap: space.tiny, distance: 24, baselineOffset: 3 };
+const REGULAR_SIZES = { padding: space.card, gap: space.stack, fontSize: 44, baselineOffset: 10 };
+const COMPACT_SIZES = { padding: space.small, gap: space.tiny, fontSize: 24, baselineOffset: 3 };
 const MARK_SVG = buildBrandMarkSvg({
   size: iconSizes.medium,
   barColor: colors.brand,
@@ -67,7 +67,7 @@ function WeekTotals({ widgetData, sizes }) {
   return (
     <WidgetCard label={i18n.t('device.widget.thisWeek')} accessibilityLabel={summary} sizes={sizes}>
       <FlexWidget style={styles.distanceRow}>
-        <WidgetText text={distance.value} style={{ ...styles.title, fontSize: sizes.distance }} />
+        <WidgetText text={distance.value} style={{ ...styles.title, fontSize: sizes.fontSize }} />
         <WidgetText
           text={plannedText}
           style={{ ...styles.note, marginBottom: sizes.baselineOffset }}

@@ -15,11 +15,12 @@ function spellDuration(durationSec) {
 
 function spellStepLength({ distanceM, durationSec }, units) {
   if (durationSec) return spellDuration(durationSec);
-  const isShort = distanceM < METRES_PER_KM;
-  if (isShort && units === 'km')
+  const isUnderOneKm = distanceM < METRES_PER_KM;
+  if (isUnderOneKm && units === 'km') {
     return i18n.t('device.speech.metres', { count: Math.round(distanceM) });
+  }
   // As on screen, 400 m is 0.25 miles.
-  const count = roundToDecimals(toDisplayDistance(distanceM, units), isShort ? 2 : 1);
+  const count = roundToDecimals(toDisplayDistance(distanceM, units), isUnderOneKm ? 2 : 1);
   return i18n.t(`device.speech.${units}`, { count });
 }
 

@@ -1,6 +1,6 @@
 import { buildNotificationContent, selectNotificationVariant } from './notificationContent';
 
-const CLEARED_KEY = 'cleared';
+const CLEARED_CONTENT_KEY = 'cleared';
 
 /** Keeps the active-run notification in step with the run, and asks for its permission. */
 export function createNotificationListener({ appState, notifications }) {
@@ -8,7 +8,7 @@ export function createNotificationListener({ appState, notifications }) {
   let contentKey = null;
 
   async function clearNotification() {
-    contentKey = CLEARED_KEY;
+    contentKey = CLEARED_CONTENT_KEY;
     await notifications.clear();
   }
 
@@ -17,6 +17,7 @@ export function createNotificationListener({ appState, notifications }) {
     const isAppActive = appState.isActive();
     const variant = selectNotificationVariant(run, { isAppActive, hasForegroundService });
     const intervalIndex = Math.floor(run.durationSec / updateIntervalSec);
+    // isAppActive is in the key because iOS removes a notification that the user taps.
     const nextContentKey = [variant, isAppActive, units, intervalIndex].join();
     if (nextContentKey === contentKey) return;
     contentKey = nextContentKey;
@@ -26,13 +27,13 @@ export function createNotificationListener({ appState, notifications }) {
   async function requestPermission() {
     const isGranted = await notifications.requestPermission();
     // What was posted before the grant is not showing, so the next tick has to post again.
-    if (isGranted && contentKey !== CLEARED_KEY) contentKey = null;
+    if (isGranted && contentKey !== CLEARED_CONTENT_KEY) contentKey = null;
   }
 
   return async function updateNotification(run, { units }) {
     if (run === null) return clearNotification();
     // Only a run that the user has just started follows a cleared notification.
-    const isNewRun = contentKey === CLEARED_KEY;
+    const isNewRun = contentKey === CLEARED_CONTENT_KEY;
     await showNotification(run, units);
     if (isNewRun) await requestPermission();
   };

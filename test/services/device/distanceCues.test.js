@@ -97,7 +97,7 @@ describe('distance cues', () => {
     expect(app.platform.speech.spokenTexts).toEqual(['1 kilometre, 5 minutes, pace 5 minutes']);
   });
 
-  it('logs a speech failure and keeps recording', async () => {
+  it('logs a speech failure', async () => {
     const app = await launchWithTreadmillRun();
     const speechError = new Error('speech engine unavailable');
     jest.spyOn(app.platform.speech, 'speak').mockRejectedValue(speechError);
@@ -105,6 +105,14 @@ describe('distance cues', () => {
     await advanceClock(app, 9 * 60);
 
     expect(app.platform.logger.loggedErrors).toEqual([speechError]);
+  });
+
+  it('keeps recording after a speech failure', async () => {
+    const app = await launchWithTreadmillRun();
+    jest.spyOn(app.platform.speech, 'speak').mockRejectedValue(new Error('speak failed'));
+
+    await advanceClock(app, 9 * 60);
+
     expect(getLiveRun(app)).toMatchObject({ state: 'active', distanceM: 1500 });
   });
 

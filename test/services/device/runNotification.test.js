@@ -119,7 +119,7 @@ describe('notification updates', () => {
     expect(app.platform.notifications.getVisible()).toBeNull();
   });
 
-  it('does not stop the run or its cues when posting fails', async () => {
+  it('does not stop the cues when posting fails', async () => {
     const app = await launchWithTreadmillRun();
     jest.spyOn(app.platform.notifications, 'show').mockRejectedValue(new Error('posting failed'));
 
