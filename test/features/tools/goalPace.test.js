@@ -93,6 +93,16 @@ describe('goal pace calculator', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
+  it('rejects the goal time when a custom distance makes it too slow', async () => {
+    await openCalculator('Goal pace');
+
+    await enterCustomDistance('2');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a time from 4:48 to 2:00:00 for this distance',
+    );
+  });
+
   it('follows a change of goal', async () => {
     const app = await openCalculator('Goal pace');
 

@@ -55,6 +55,7 @@ export function GoalPaceCalculator({ raceGoal }) {
       <ChoiceField
         control={control}
         name="distanceKey"
+        deps="goalTime"
         label={t('tools.goalPace.distance')}
         selector={ChoiceChips}
         options={DISTANCE_KEYS.map((key) => ({
@@ -66,6 +67,7 @@ export function GoalPaceCalculator({ raceGoal }) {
         <NumberField
           control={control}
           name="customDistance"
+          deps="goalTime"
           validate={rules.customDistance}
           label={t('tools.goalPace.customDistance')}
           unit={getUnitLabel('distance', units)}

@@ -6,9 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
  * field changes, as after a change of units, that field takes it and the others keep their text.
  */
 export function useCalculatorForm(prefill) {
-  const { control, setValue, trigger } = useForm({ defaultValues: prefill });
-  const texts = useWatch({ control });
-  const serializedTexts = JSON.stringify(texts);
+  const { control, setValue, trigger } = useForm({ defaultValues: prefill, mode: 'onChange' });
   const previousPrefillRef = useRef(prefill);
 
   useEffect(() => {
@@ -17,14 +15,11 @@ export function useCalculatorForm(prefill) {
     for (const [fieldName, value] of Object.entries(prefill)) {
       if (JSON.stringify(value) !== JSON.stringify(previousPrefill[fieldName])) {
         setValue(fieldName, value);
+        // One field can set the limits of another, so all of them are validated again.
+        trigger();
       }
     }
-  }, [prefill, setValue]);
+  }, [prefill, setValue, trigger]);
 
-  // One field can set the limits of another, so each change validates all of them.
-  useEffect(() => {
-    trigger();
-  }, [serializedTexts, trigger]);
-
-  return { control, texts };
+  return { control, texts: useWatch({ control }) };
 }

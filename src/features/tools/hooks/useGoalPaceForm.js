@@ -24,22 +24,23 @@ function createCustomDistanceRule(units) {
   return createNumberRule({ ...CUSTOM_DISTANCE_LIMITS, rangeMessage });
 }
 
-/** While distanceM is null, the time has no limits to check; the distance shows the error. */
-function createGoalTimeRule(distanceM, units) {
-  if (distanceM === null) return () => true;
-  const { min, max } = getGoalTimeLimitsSec(distanceM, units);
-  const rangeMessage = i18n.t('tools.goalPace.timeRange', {
-    min: formatDuration(min),
-    max: formatDuration(max),
-  });
-  return createDurationRule({ min, max, rangeMessage });
-}
-
 /** Returns null for an invalid custom distance. */
 function parseDistanceM({ distanceKey, customDistance }, units) {
   if (distanceKey !== 'custom') return RACE_DISTANCES_M[distanceKey];
   if (createCustomDistanceRule(units)(customDistance) !== true) return null;
   return fromDisplayDistance(parseDecimal(customDistance).value, units);
+}
+
+/** While the distance is invalid, the time has no limits to check; the distance shows the error. */
+function validateGoalTime(texts, units) {
+  const distanceM = parseDistanceM(texts, units);
+  if (distanceM === null) return true;
+  const { min, max } = getGoalTimeLimitsSec(distanceM, units);
+  const rangeMessage = i18n.t('tools.goalPace.timeRange', {
+    min: formatDuration(min),
+    max: formatDuration(max),
+  });
+  return createDurationRule({ min, max, rangeMessage })(texts.goalTime);
 }
 
 /** goalPace is null while an input is invalid. */
@@ -56,9 +57,9 @@ export function useGoalPaceForm(raceGoal) {
   const durationSec = parseDuration(texts.goalTime).value;
   const rules = {
     customDistance: createCustomDistanceRule(units),
-    goalTime: createGoalTimeRule(distanceM, units),
+    goalTime: (goalTime, currentTexts) => validateGoalTime(currentTexts, units),
   };
-  const isValid = distanceM !== null && rules.goalTime(texts.goalTime) === true;
+  const isValid = distanceM !== null && validateGoalTime(texts, units) === true;
 
   return {
     control,

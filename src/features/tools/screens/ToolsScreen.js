@@ -13,20 +13,23 @@ import { GoalPaceCalculator } from '../components/GoalPaceCalculator';
 import { SpeedPaceCalculator } from '../components/SpeedPaceCalculator';
 import { useCalculatorInputs } from '../hooks/useCalculatorInputs';
 
-const CALCULATORS = [
-  { name: 'speedPace', Calculator: SpeedPaceCalculator },
-  { name: 'goalPace', Calculator: GoalPaceCalculator },
-  { name: 'calories', Calculator: CalorieCalculator },
-];
+const CALCULATORS = {
+  speedPace: SpeedPaceCalculator,
+  goalPace: GoalPaceCalculator,
+  calories: CalorieCalculator,
+};
 
 export function ToolsScreen() {
   const { t } = useTranslation();
   const inputsQuery = useCalculatorInputs();
   const [selectedName, setSelectedName] = useState('speedPace');
+  // A calculator mounts when it is first selected, then stays mounted to keep what was typed.
+  const [mountedNames, setMountedNames] = useState([selectedName]);
 
   function handleCalculatorChange(name) {
     Keyboard.dismiss();
     setSelectedName(name);
+    if (!mountedNames.includes(name)) setMountedNames([...mountedNames, name]);
   }
 
   return (
@@ -35,18 +38,23 @@ export function ToolsScreen() {
       <OptionTabs
         isSizedByLabel
         label={t('tools.calculator')}
-        options={CALCULATORS.map(({ name }) => ({ value: name, label: t(`tools.${name}.name`) }))}
+        options={Object.keys(CALCULATORS).map((name) => ({
+          value: name,
+          label: t(`tools.${name}.name`),
+        }))}
         value={selectedName}
         onChange={handleCalculatorChange}
       />
       <QueryContent query={inputsQuery}>
         {(inputs) =>
-          // Hidden calculators stay mounted, so they keep what was typed.
-          CALCULATORS.map(({ name, Calculator }) => (
-            <View key={name} style={name === selectedName ? styles.visible : styles.hidden}>
-              <Calculator {...inputs} />
-            </View>
-          ))
+          mountedNames.map((name) => {
+            const Calculator = CALCULATORS[name];
+            return (
+              <View key={name} style={name === selectedName ? styles.visible : styles.hidden}>
+                <Calculator {...inputs} />
+              </View>
+            );
+          })
         }
       </QueryContent>
     </Screen>
