@@ -1,10 +1,11 @@
 import { renderOnboardedApp } from './renderApp';
-import { openTab, pressButton } from './userActions';
+import { openTab, pressButton, selectOption } from './userActions';
 
 /** Renders the summary of the one run that launchOptions.arrange saves, opened from Progress. */
 export async function renderRunSummary(launchOptions) {
   const app = await renderOnboardedApp(launchOptions);
   await openTab('Progress');
+  await selectOption('Records');
   await pressButton(/^Longest run/);
   return app;
 }

@@ -1,8 +1,3 @@
-const WEEKLY_WEIGH_INS_SQL = `
-  INSERT OR REPLACE INTO WeighIn
-  SELECT DATE(startDate, ((key + 1) * 7) || ' days'), startWeightKg - value
-  FROM Goal, json_each('[0.3, 0.9, 0.7, 1.5, 2.1, 2.4]')`;
-
 // Sixty five-hour runs, three days apart, at the heaviest weight, in miles and pounds.
 const LONG_VALUE_STATEMENTS = [
   `WITH RECURSIVE RunDate (localDate) AS (
@@ -36,6 +31,8 @@ export const scenes = [
       await pressControl('Progress');
       await waitForText('Your runs will appear here');
       await captureScreen('progress-empty');
+      await pressControl('Records');
+      await captureScreen('progress-no-records');
     },
   },
   {
@@ -51,6 +48,9 @@ export const scenes = [
       await pressControl('Month');
       await tapChart(driver, 'Predicted marathon');
       await captureScreen('progress-month');
+      await pressControl('Records');
+      await captureScreen('progress-records');
+      await tapChart(driver, 'Distance');
       await page.mouse.wheel({ deltaY: 800 });
       await captureScreen('progress-history');
     },
@@ -58,15 +58,13 @@ export const scenes = [
   {
     name: 'progress-weight-goal',
     scenario: 'weight-goal',
-    async run(driver) {
-      const { callControl, pressControl, waitForText, captureScreen } = driver;
-      await relaunchWithData(driver, [WEEKLY_WEIGH_INS_SQL]);
+    async run({ callControl, pressControl, waitForText, captureScreen }) {
       await pressControl('Progress');
       await waitForText('Target');
       await captureScreen('progress-weight');
       await callControl('restartApp', { downtimeSec: 70 * 24 * 3600 });
       await pressControl('Progress');
-      await waitForText('No runs');
+      await pressControl('Prediction');
       await captureScreen('progress-after-break');
     },
   },
@@ -78,7 +76,10 @@ export const scenes = [
       await driver.pressControl('Progress');
       await driver.pressControl('Year');
       await driver.pressControl('Previous year');
+      await driver.pressControl('Weight');
       await driver.captureScreen('progress-year-long');
+      await driver.pressControl('Records');
+      await driver.captureScreen('progress-records-long');
     },
   },
   {

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { pressButton, selectOption } from '@test/helpers/userActions';
 
-import { getChart, layOutChart, openProgress, tapChart } from './progressActions';
+import { getChart, openProgress, tapChart } from './progressActions';
 
 const THURSDAY_EVENING = '2027-03-18T20:00';
 const RUNS = [
@@ -38,8 +38,6 @@ describe('distance chart', () => {
   it('shows the value of the latest bar before any tap', async () => {
     await openChart();
 
-    layOutChart('Distance');
-
     expect(screen.getByText('Wed 17 · 6.5 km')).toBeOnTheScreen();
   });
 
@@ -53,8 +51,6 @@ describe('distance chart', () => {
 
   it('labels the value axis', async () => {
     await openChart();
-
-    layOutChart('Distance');
 
     const tickLabels = within(getChart('Distance')).getAllByText(/^\d/);
     expect(tickLabels.map((label) => label.props.children)).toEqual(['0', '5', '10']);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/helpers/userActions';
+import { pressButton, selectOption } from '@test/helpers/userActions';
 
 import { openProgress } from './progressActions';
 
@@ -20,6 +20,7 @@ describe('navigation from Progress', () => {
 
   it('opens the summary of the run that holds a record', async () => {
     await openProgress({ runs: RUNS });
+    await selectOption('Records');
 
     await pressButton(/^Fastest 5K/);
 

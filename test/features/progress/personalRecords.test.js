@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { selectOption } from '@test/helpers/userActions';
+
 import { openProgress } from './progressActions';
 
 const FAST_RUN_ID = 1;
@@ -16,11 +18,22 @@ describe('personal records', () => {
   ])('in %s lists "%s"', async (units, expectedName) => {
     await openProgress({ units, runs: RUNS });
 
+    await selectOption('Records');
+
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it('prompts for a run while there is no record', async () => {
+    await openProgress();
+
+    await selectOption('Records');
+
+    expect(screen.getByText('Finish a run to set your first.')).toBeOnTheScreen();
   });
 
   it('shows the next best effort when the record run is deleted', async () => {
     const app = await openProgress({ runs: RUNS });
+    await selectOption('Records');
 
     await app.act(() => app.services.history.deleteRun(FAST_RUN_ID));
 

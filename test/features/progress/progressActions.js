@@ -4,7 +4,7 @@ import { addPastRun } from '@test/helpers/addPastRun';
 import { renderOnboardedApp } from '@test/helpers/renderApp';
 import { openTab } from '@test/helpers/userActions';
 
-const CHART_LAYOUT = { width: 320, height: 168 };
+const CHART_WIDTH = 320;
 
 /** Renders the app on Progress, after adding each of `runs` through addPastRun. */
 export async function openProgress({ runs = [], ...launchOptions } = {}) {
@@ -22,12 +22,8 @@ export function getChart(title) {
   return screen.getByRole('img', { name: new RegExp(`^${title} chart`) });
 }
 
-/** Jest has no layout engine, so a chart draws nothing until it is given a size. */
-export function layOutChart(title) {
-  fireEvent(getChart(title), 'layout', { nativeEvent: { layout: CHART_LAYOUT } });
-}
-
 export function tapChart(title, locationX) {
-  layOutChart(title);
+  // Jest has no layout engine to report the width.
+  fireEvent(getChart(title), 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
   fireEvent(getChart(title), 'responderRelease', { nativeEvent: { locationX } });
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
-import { enterText, pressButton } from '@test/helpers/userActions';
+import { enterText, pressButton, selectOption } from '@test/helpers/userActions';
 
 import { getChart, openProgress, tapChart } from './progressActions';
 
@@ -45,6 +45,8 @@ describe('prediction chart', () => {
   it('charts the half marathon without a goal line for a weight goal', async () => {
     await openProgress({ goal: WEIGHT_GOAL, fitness: { recent5kSec: 1500 } });
 
+    await selectOption('Prediction');
+
     expect(getChart('Predicted half marathon')).toHaveAccessibleName(
       'Predicted half marathon chart: 1:55:00 on 15 March.',
     );
@@ -86,6 +88,8 @@ describe('weight chart', () => {
 
   it('prompts for more weigh-ins while there is only one', async () => {
     await openProgress();
+
+    await selectOption('Weight');
 
     expect(screen.getByText('Log your weight each week to see the trend.')).toBeOnTheScreen();
   });

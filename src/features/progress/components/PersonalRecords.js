@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
-import { GroupHeading } from '@/shared/components/GroupHeading';
 import { Metric } from '@/shared/components/Metric';
 import { Panel } from '@/shared/components/Panel';
+import { PlaceholderPanel } from '@/shared/components/PlaceholderPanel';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors, iconSizes, radii, space } from '@/shared/theme/tokens';
@@ -40,15 +40,21 @@ function RecordTile({ record }) {
 
 export function PersonalRecords({ records }) {
   const { t } = useTranslation();
+  if (records.length === 0) {
+    return (
+      <PlaceholderPanel
+        icon={Trophy}
+        title={t('progress.records.emptyTitle')}
+        description={t('progress.records.prompt')}
+      />
+    );
+  }
   return (
-    <>
-      <GroupHeading>{t('progress.records')}</GroupHeading>
-      <View style={styles.grid}>
-        {records.map((record) => (
-          <RecordTile key={record.name} record={record} />
-        ))}
-      </View>
-    </>
+    <View style={styles.grid}>
+      {records.map((record) => (
+        <RecordTile key={record.name} record={record} />
+      ))}
+    </View>
   );
 }
 

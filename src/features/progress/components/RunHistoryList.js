@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { groupRunsByMonth } from '@/domain/progress/periods';
@@ -10,12 +10,9 @@ import { space } from '@/shared/theme/tokens';
 import { MonthHeading } from './MonthHeading';
 import { RunRow } from './RunRow';
 
-// The history starts below the first screenful, where the list would render a whole page of rows
-// in the background. It receives only this many runs until the user scrolls near them.
-const INITIAL_RUN_COUNT = 4;
-// Distances from the end of the list, in screen heights.
-const END_THRESHOLDS = { truncated: 0.5, expanded: 2 };
-const RENDERED_SCREEN_COUNT = 9;
+// A month's heading and two runs fill what the charts leave of the tallest screen.
+const INITIAL_CELL_COUNT = 3;
+const RENDERED_SCREEN_COUNT = 5;
 
 function buildSections(runs) {
   return groupRunsByMonth(runs).map((group) => ({
@@ -29,28 +26,23 @@ function buildSections(runs) {
 export function RunHistoryList({ runsQuery, children }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const [isTruncated, setIsTruncated] = useState(true);
   const { data: runs = [], hasNextPage, fetchNextPage } = runsQuery;
 
   function handleEndReached() {
-    if (isTruncated) {
-      setIsTruncated(false);
-    } else if (hasNextPage) {
-      // Cancelling a reload in progress would leave the loaded runs outdated.
-      fetchNextPage({ cancelRefetch: false });
-    }
+    // Cancelling a reload in progress would leave the loaded runs outdated.
+    if (hasNextPage) fetchNextPage({ cancelRefetch: false });
   }
 
   return (
     <SectionList
       ref={listRef}
-      sections={buildSections(isTruncated ? runs.slice(0, INITIAL_RUN_COUNT) : runs)}
+      sections={buildSections(runs)}
       renderSectionHeader={({ section }) => <MonthHeading month={section.month} />}
       renderItem={({ item }) => <RunRow run={item} />}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListFooterComponent={<QueryContent query={runsQuery}>{() => null}</QueryContent>}
       onEndReached={handleEndReached}
-      onEndReachedThreshold={isTruncated ? END_THRESHOLDS.truncated : END_THRESHOLDS.expanded}
+      initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={RENDERED_SCREEN_COUNT}
       stickySectionHeadersEnabled
       contentContainerStyle={[screenContentStyle, styles.content]}
@@ -61,5 +53,5 @@ export function RunHistoryList({ runsQuery, children }) {
 const styles = StyleSheet.create({
   // The list omits a container's gap when it sizes the rows that it unmounts, so rows use margins.
   content: { gap: 0 },
-  header: { gap: space.stack, paddingBottom: space.stack },
+  header: { gap: space.stack, paddingBottom: space.small },
 });

@@ -1,28 +1,44 @@
-import { memo } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { DistancePanel } from './DistancePanel';
-import { NoRunsPanel } from './NoRunsPanel';
+import { OptionTabs } from '@/shared/components/OptionTabs';
+import { space } from '@/shared/theme/tokens';
+
 import { PersonalRecords } from './PersonalRecords';
 import { PredictionPanel } from './PredictionPanel';
 import { WeightPanel } from './WeightPanel';
 
-/** Memoised, so that loading a page of the history below does not redraw the charts. */
-export const ProgressPanels = memo(function ProgressPanels({
-  lifetimeTotals,
-  predictionHistory,
-  weightHistory,
-  records,
-}) {
-  const hasRuns = lifetimeTotals.runCount > 0;
-  const isWeightGoal = weightHistory.goal.kind === 'weight';
-  const weightPanel = <WeightPanel {...weightHistory} />;
+const TAB_NAMES_BY_GOAL_KIND = {
+  race: ['prediction', 'weight', 'records'],
+  weight: ['weight', 'prediction', 'records'],
+};
+
+/** Shows one trend at a time, the goal's own first, so that the history starts on the first screen. */
+export function TrendTabs({ overview: { predictionHistory, weightHistory, records } }) {
+  const { t } = useTranslation();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const tabNames = TAB_NAMES_BY_GOAL_KIND[weightHistory.goal.kind];
+  const selectedName = tabNames[selectedIndex];
   return (
-    <>
-      {hasRuns ? <DistancePanel firstRunDate={lifetimeTotals.firstRunDate} /> : <NoRunsPanel />}
-      {isWeightGoal && weightPanel}
-      <PredictionPanel {...predictionHistory} />
-      {!isWeightGoal && weightPanel}
-      {hasRuns && <PersonalRecords records={records} />}
-    </>
+    <View style={styles.container}>
+      <OptionTabs
+        isSizedByLabel
+        label={t('progress.trend.label')}
+        options={tabNames.map((name, index) => ({
+          value: index,
+          label: t(`progress.${name}.name`),
+        }))}
+        value={selectedIndex}
+        onChange={setSelectedIndex}
+      />
+      {selectedName === 'prediction' && <PredictionPanel {...predictionHistory} />}
+      {selectedName === 'weight' && <WeightPanel {...weightHistory} />}
+      {selectedName === 'records' && <PersonalRecords records={records} />}
+    </View>
   );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: space.stack, marginTop: space.small },
 });

@@ -21,7 +21,7 @@ export function WeightPanel({ weighIns, targetWeightKg }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = t('progress.weight.title');
+  const title = t('progress.weight.name');
 
   // Chart values are weights as displayed, so that ticks are round in pounds too.
   const formatValue = (value) => formatWeight(fromDisplayWeight(value, units), units).text;

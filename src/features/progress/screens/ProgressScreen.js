@@ -3,7 +3,7 @@ import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { useToday } from '@/shared/hooks/useToday';
 
-import { ProgressPanels } from '../components/ProgressPanels';
+import { ProgressHeader } from '../components/ProgressHeader';
 import { ProgressTitle } from '../components/ProgressTitle';
 import { RunHistoryList } from '../components/RunHistoryList';
 import { useDistanceChart } from '../hooks/useDistanceChart';
@@ -24,8 +24,7 @@ export function ProgressScreen() {
       <QueryContent query={overviewQuery}>
         {(overview) => (
           <RunHistoryList runsQuery={runsQuery}>
-            <ProgressTitle totals={overview.lifetimeTotals} />
-            <ProgressPanels {...overview} />
+            <ProgressHeader overview={overview} />
           </RunHistoryList>
         )}
       </QueryContent>

@@ -1,28 +1,38 @@
+import { useRef } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { findNearestMark } from '@/domain/progress/chartAxis';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
-import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { useServices } from '@/shared/hooks/useServices';
 import { colors } from '@/shared/theme/tokens';
 
+import { DateLabels, ValueLabels } from './AxisLabels';
 import { ChartCallout } from './ChartCallout';
-import { ChartLabels } from './ChartLabels';
-import { CALLOUT_MIDDLE, CHART_HEIGHT, createChartScale, PLOT_BOTTOM } from './chartScale';
+import {
+  CALLOUT_MIDDLE,
+  CHART_HEIGHT,
+  getTouchXRatio,
+  getXPct,
+  getY,
+  PLOT_BOTTOM,
+  VALUE_AXIS_WIDTH,
+} from './chartLayout';
 
-function ChartGrid({ scale, ticks, selectedMark }) {
+function ChartGrid({ ticks, selectedMark }) {
+  const lineYs = ticks.map((tick) => getY(tick, ticks));
+  const markX = selectedMark && `${getXPct(selectedMark.xRatio)}%`;
   return (
-    <Svg width={scale.width} height={CHART_HEIGHT}>
-      {ticks.map(scale.getY).map((y) => (
-        <Line key={y} x1={0} x2={scale.plotWidth} y1={y} y2={y} stroke={colors.outline} />
+    <Svg width="100%" height="100%">
+      {lineYs.map((y) => (
+        <Line key={y} x2="100%" y1={y} y2={y} stroke={colors.outline} />
       ))}
       {selectedMark && (
         <Line
-          x1={scale.getX(selectedMark.xRatio)}
-          x2={scale.getX(selectedMark.xRatio)}
+          x1={markX}
+          x2={markX}
           y1={CALLOUT_MIDDLE}
-          y2={scale.getY(selectedMark.value)}
+          y2={getY(selectedMark.value, ticks)}
           stroke={colors.textLabel}
         />
       )}
@@ -30,20 +40,8 @@ function ChartGrid({ scale, ticks, selectedMark }) {
   );
 }
 
-/** Grows `children` from the baseline when it mounts. */
-function AnimatedPlot({ width, children }) {
-  const progress = useAnimatedNumber(1, { useNativeDriver: true });
-  return (
-    <Animated.View style={[styles.plot, { opacity: progress, transform: [{ scaleY: progress }] }]}>
-      <Svg width={width} height={CHART_HEIGHT}>
-        {children}
-      </Svg>
-    </Animated.View>
-  );
-}
-
 /**
- * The axes, tap handling and animation of a chart. `children(scale)` returns its SVG shapes.
+ * The axes and tap handling of a chart. `children` fill the plot and grow from its baseline.
  *
  * A mark is `{ xRatio, value }`, with xRatio from 0 to 1 across the plot; selectedMark also has the
  * dateText and valueText of its callout. A tap anywhere selects the nearest mark, because a month's
@@ -53,20 +51,25 @@ export function ChartFrame({
   summary,
   ticks,
   formatTick,
-  xLabels,
+  dateLabels,
   marks,
   selectedMark,
   onSelectMark,
   overlay,
-  children: renderShapes,
+  children,
 }) {
   const { haptics } = useServices().platform;
-  const [{ width }, handleLayout] = useLayoutSize();
-  const scale = createChartScale(width, ticks);
+  const scaleY = useAnimatedNumber(1, { useNativeDriver: true });
+  // Only a tap needs the width, so a layout event causes no render.
+  const widthRef = useRef(0);
+
+  function handleLayout({ nativeEvent }) {
+    widthRef.current = nativeEvent.layout.width;
+  }
 
   function handleRelease({ nativeEvent }) {
     haptics.playEffect('tap');
-    onSelectMark(findNearestMark(marks, scale.getXRatio(nativeEvent.locationX)));
+    onSelectMark(findNearestMark(marks, getTouchXRatio(nativeEvent.locationX, widthRef.current)));
   }
 
   return (
@@ -79,21 +82,22 @@ export function ChartFrame({
       onResponderRelease={handleRelease}
       style={styles.frame}
     >
-      {width > 0 && (
-        <View style={styles.layers}>
-          <ChartGrid scale={scale} ticks={ticks} selectedMark={selectedMark} />
-          <AnimatedPlot width={width}>{renderShapes(scale)}</AnimatedPlot>
-          <ChartLabels scale={scale} ticks={ticks} formatTick={formatTick} xLabels={xLabels} />
-          {selectedMark ? <ChartCallout mark={selectedMark} scale={scale} /> : overlay}
-        </View>
-      )}
+      <View style={styles.plot}>
+        <ChartGrid ticks={ticks} selectedMark={selectedMark} />
+        <Animated.View style={[styles.shapes, { opacity: scaleY, transform: [{ scaleY }] }]}>
+          {children}
+        </Animated.View>
+        <DateLabels labels={dateLabels} />
+        {selectedMark ? <ChartCallout mark={selectedMark} /> : overlay}
+      </View>
+      <ValueLabels ticks={ticks} formatTick={formatTick} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { height: CHART_HEIGHT },
-  // The frame is then the target of every touch, so locationX is relative to it.
-  layers: { flex: 1, pointerEvents: 'none' },
-  plot: { position: 'absolute', inset: 0, transformOrigin: [0, PLOT_BOTTOM, 0] },
+  // With 'box-only' the frame is the target of every touch, so locationX is relative to it.
+  frame: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
+  plot: { flex: 1, marginRight: VALUE_AXIS_WIDTH },
+  shapes: { position: 'absolute', inset: 0, transformOrigin: [0, PLOT_BOTTOM, 0] },
 });

@@ -4,29 +4,36 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/shared/components/AppText';
 import { colors, space } from '@/shared/theme/tokens';
 
-const STROKE_WIDTH = 1.5;
+const LINE_HEIGHT = 4;
 const LEGEND_LINE_WIDTH = 20;
 
-export function TargetLine({ y, width }) {
+function DashedLine({ width }) {
   return (
-    <Line
-      x1={0}
-      x2={width}
-      y1={y}
-      y2={y}
-      stroke={colors.positive}
-      strokeWidth={STROKE_WIDTH}
-      strokeDasharray="4 4"
-    />
+    <Svg width={width} height={LINE_HEIGHT}>
+      <Line
+        x2="100%"
+        y1="50%"
+        y2="50%"
+        stroke={colors.positive}
+        strokeWidth={1.5}
+        strokeDasharray="4 4"
+      />
+    </Svg>
+  );
+}
+
+export function TargetLine({ y }) {
+  return (
+    <View style={[styles.line, { top: y - LINE_HEIGHT / 2 }]}>
+      <DashedLine width="100%" />
+    </View>
   );
 }
 
 export function TargetLegend({ label }) {
   return (
     <View style={styles.legend}>
-      <Svg width={LEGEND_LINE_WIDTH} height={2 * STROKE_WIDTH}>
-        <TargetLine y={STROKE_WIDTH} width={LEGEND_LINE_WIDTH} />
-      </Svg>
+      <DashedLine width={LEGEND_LINE_WIDTH} />
       <AppText variant="caption" color={colors.positive}>
         {label}
       </AppText>
@@ -35,6 +42,7 @@ export function TargetLegend({ label }) {
 }
 
 const styles = StyleSheet.create({
+  line: { position: 'absolute', left: 0, right: 0 },
   legend: {
     position: 'absolute',
     top: space.tiny,

@@ -6,6 +6,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 
 import { ChartFrame } from './ChartFrame';
+import { getY } from './chartLayout';
 import { TargetLegend, TargetLine } from './TargetLine';
 import { TrendLine } from './TrendLine';
 import { formatShortDate } from '../../utils/formatProgress';
@@ -21,6 +22,7 @@ export function TrendChart({ title, points, target, color, tickSteps, formatTick
   const marks = buildDateMarks(points);
   const tappedMark = marks.find((mark) => mark.localDate === tappedDate);
   const values = (target ? [...points, target] : points).map(({ value }) => value);
+  const ticks = buildTicks(values, tickSteps);
   const endMarks = marks.length > 1 ? [marks[0], marks.at(-1)] : marks;
 
   const endTexts = endMarks.map(({ value, localDate }) =>
@@ -39,9 +41,9 @@ export function TrendChart({ title, points, target, color, tickSteps, formatTick
   return (
     <ChartFrame
       summary={target ? `${summary} ${target.label}.` : summary}
-      ticks={buildTicks(values, tickSteps)}
+      ticks={ticks}
       formatTick={formatTick}
-      xLabels={endMarks.map(({ xRatio, localDate }) => ({
+      dateLabels={endMarks.map(({ xRatio, localDate }) => ({
         xRatio,
         text: formatShortDate(localDate, today),
       }))}
@@ -57,17 +59,8 @@ export function TrendChart({ title, points, target, color, tickSteps, formatTick
       onSelectMark={({ localDate }) => setTappedDate(localDate === tappedDate ? null : localDate)}
       overlay={target && <TargetLegend label={target.label} />}
     >
-      {(scale) => (
-        <>
-          {target && <TargetLine y={scale.getY(target.value)} width={scale.plotWidth} />}
-          <TrendLine
-            marks={marks}
-            dotMark={tappedMark ?? marks.at(-1)}
-            scale={scale}
-            color={color}
-          />
-        </>
-      )}
+      {target && <TargetLine y={getY(target.value, ticks)} />}
+      <TrendLine marks={marks} dotMark={tappedMark ?? marks.at(-1)} ticks={ticks} color={color} />
     </ChartFrame>
   );
 }
