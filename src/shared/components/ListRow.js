@@ -1,9 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, space } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { RowChevron } from './RowChevron';
 import { Touchable } from './Touchable';
 
 /** A row of a ListPanel. With onPress it is a button, and ends in `children` or else a chevron. */
@@ -19,9 +19,7 @@ export function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  const chevron = onPress && !isDisabled && (
-    <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
-  );
+  const chevron = onPress && !isDisabled && <RowChevron />;
   return (
     <Container
       accessible

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconDisc } from '@/shared/components/IconDisc';
+import { RowChevron } from '@/shared/components/RowChevron';
 
-import { RowChevron } from './RowChevron';
 import { PanelSection } from './SectionedPanel';
 
 const DISC_SIZE = 36;

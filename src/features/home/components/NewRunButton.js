@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { RoundIconButton } from '@/shared/components/RoundIconButton';
+import { RowChevron } from '@/shared/components/RowChevron';
 import { BottomSheet } from '@/shared/components/sheet/BottomSheet';
 import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { colors } from '@/shared/theme/tokens';
-
-import { RowChevron } from './RowChevron';
 
 function RunOption({ title, description, ...panelProps }) {
   return (

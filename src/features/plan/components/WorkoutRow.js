@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isWorkoutOpen } from '@/domain/plan/workoutState';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { RowChevron } from '@/shared/components/RowChevron';
 import { Tag } from '@/shared/components/Tag';
 import { workoutIcons } from '@/shared/components/workout/workoutIcons';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useToday } from '@/shared/hooks/useToday';
-import { colors, iconSizes, space, workoutColors } from '@/shared/theme/tokens';
+import { colors, space, workoutColors } from '@/shared/theme/tokens';
 import { formatDistance, formatIncline, formatSpeed } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatText';
 import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
@@ -48,7 +48,7 @@ export function WorkoutRow({ workout }) {
         <Tag {...statusTag} style={[styles.corner, styles.tag]} />
       ) : (
         <View style={styles.corner}>
-          <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+          <RowChevron />
         </View>
       )}
     </IconRowPanel>

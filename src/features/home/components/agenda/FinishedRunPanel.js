@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { calculateSpeedKmh } from '@/domain/speed';
+import { MetricRow } from '@/shared/components/MetricRow';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme/tokens';
 import { formatDuration, formatPace, formatRunDistance } from '@/shared/utils/formatQuantity';
 import { formatRaceName, formatWorkoutTitle } from '@/shared/utils/formatWorkout';
 
-import { FigureRow } from '../FigureRow';
 import { PanelHeader } from '../PanelHeader';
 import { PanelSection, SectionedPanel } from '../SectionedPanel';
 
@@ -19,7 +19,7 @@ export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
   const { units } = useProfile();
   const speedKmh = calculateSpeedKmh(run.distanceM, run.durationSec);
   const distance = formatRunDistance(run.distanceM, units);
-  const figures = [
+  const metrics = [
     { label: distance.unit, value: distance.value },
     { label: t('home.finishedRun.time'), value: formatDuration(run.durationSec) },
     { label: t('home.finishedRun.pace'), ...formatPace(speedKmh, units) },
@@ -42,7 +42,7 @@ export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
           label={t('home.finishedRun.label')}
           title={formatTitle()}
         />
-        <FigureRow figures={figures} />
+        <MetricRow metrics={metrics} />
       </PanelSection>
       {children}
     </SectionedPanel>

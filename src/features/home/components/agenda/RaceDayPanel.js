@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateSpeedKmh } from '@/domain/speed';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { MetricRow } from '@/shared/components/MetricRow';
 import { Panel } from '@/shared/components/Panel';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme/tokens';
 import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatDuration, formatPace } from '@/shared/utils/formatQuantity';
 
-import { FigureRow } from '../FigureRow';
 import { PanelHeader } from '../PanelHeader';
 
 export function RaceDayPanel({ goal }) {
@@ -19,7 +19,7 @@ export function RaceDayPanel({ goal }) {
   const navigation = useNavigation();
   const { units } = useProfile();
   const goalSpeedKmh = calculateSpeedKmh(goal.raceDistanceM, goal.targetTimeSec);
-  const figures = [
+  const metrics = [
     { label: t('home.raceDay.goalPace'), ...formatPace(goalSpeedKmh, units) },
     { label: t('home.raceDay.halfway'), value: formatDuration(goal.targetTimeSec / 2) },
   ];
@@ -32,7 +32,7 @@ export function RaceDayPanel({ goal }) {
         label={t('home.raceDay.label')}
         title={formatGoalTitle(goal, units)}
       />
-      <FigureRow figures={figures} variant="figure" />
+      <MetricRow metrics={metrics} variant="figure" />
       <ActionButton
         label={t('home.start')}
         icon={Play}

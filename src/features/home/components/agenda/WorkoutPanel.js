@@ -7,6 +7,7 @@ import { estimateWorkoutTotals } from '@/domain/workoutSteps';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { LabelRow } from '@/shared/components/LabelRow';
+import { RowChevron } from '@/shared/components/RowChevron';
 import { SpeedProfile } from '@/shared/components/workout/SpeedProfile';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { space, workoutColors } from '@/shared/theme/tokens';
@@ -20,7 +21,6 @@ import {
 import { joinWithDots } from '@/shared/utils/formatText';
 import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
 
-import { RowChevron } from '../RowChevron';
 import { PanelSection, SectionedPanel } from '../SectionedPanel';
 
 const SPEED_PROFILE_HEIGHT = 42;

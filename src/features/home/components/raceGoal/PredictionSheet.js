@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/shared/components/AppText';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { MetricRow } from '@/shared/components/MetricRow';
+import { RowChevron } from '@/shared/components/RowChevron';
 import { BottomSheet } from '@/shared/components/sheet/BottomSheet';
 import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useProfile } from '@/shared/hooks/useProfile';
@@ -12,9 +14,6 @@ import { colors } from '@/shared/theme/tokens';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatDuration, formatRunDistance } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatText';
-
-import { FigureRow } from '../FigureRow';
-import { RowChevron } from '../RowChevron';
 
 /** Explains `prediction` and links to its source: a run, or the form with the entered 5K time. */
 export function PredictionSheet({ prediction: { halfSec, fullSec, source }, isOpen, onClose }) {
@@ -32,9 +31,9 @@ export function PredictionSheet({ prediction: { halfSec, fullSec, source }, isOp
   return (
     <BottomSheet isOpen={isOpen} title={t('home.prediction.sheet.title')} onClose={onClose}>
       <SheetBody>
-        <FigureRow
+        <MetricRow
           variant="figure"
-          figures={[
+          metrics={[
             { label: t('workout.races.half'), value: formatDuration(halfSec) },
             { label: t('workout.races.full'), value: formatDuration(fullSec) },
           ]}

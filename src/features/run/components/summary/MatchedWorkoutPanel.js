@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
+import { RowChevron } from '@/shared/components/RowChevron';
 import { workoutIcons } from '@/shared/components/workout/workoutIcons';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { colors, iconSizes } from '@/shared/theme/tokens';
 import { formatDistance } from '@/shared/utils/formatQuantity';
 
 export function MatchedWorkoutPanel({ run, workout, color }) {
@@ -29,7 +28,7 @@ export function MatchedWorkoutPanel({ run, workout, color }) {
       })}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id }, { pop: true })}
     >
-      <ChevronRight color={colors.textLabel} size={iconSizes.medium} />
+      <RowChevron />
     </IconRowPanel>
   );
 }

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/shared/components/AppText';
-import { Metric } from '@/shared/components/Metric';
 import { space } from '@/shared/theme/tokens';
 
-/** Shows `figures`, each `{ label, value, unit? }`, side by side in the text style `variant`. */
-export function FigureRow({ figures, variant }) {
+import { AppText } from './AppText';
+import { Metric } from './Metric';
+
+/** Shows `metrics`, each `{ label, value, unit? }`, side by side in the text style `variant`. */
+export function MetricRow({ metrics, variant }) {
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, unit }) => (
-        <View key={label} accessible style={styles.figure}>
+      {metrics.map(({ label, value, unit }) => (
+        <View key={label} accessible style={styles.metric}>
           <Metric value={value} unit={unit} variant={variant} />
           <AppText variant="label">{label}</AppText>
         </View>
@@ -20,5 +21,5 @@ export function FigureRow({ figures, variant }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small, marginVertical: space.tiny },
-  figure: { flexGrow: 1 },
+  metric: { flexGrow: 1 },
 });
