@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { holdButton } from '@test/helpers/holdButton';
 import { findWorkout, TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
 import { deliverTrack, startTreadmillRun } from '@test/helpers/recordRun';
 import { renderOnboardedApp } from '@test/helpers/renderApp';
@@ -56,6 +57,25 @@ describe('Finish', () => {
     await pressButton('Hold to finish');
 
     expect(screen.getAllByText('Hold to finish')).toHaveLength(2);
+  });
+
+  it('ends the run although the finger drifts during the hold', async () => {
+    const app = await renderLiveRun();
+    await app.advanceClock(90);
+
+    await holdButton('Hold to finish', { durationMs: 1000, driftPx: 15 });
+
+    expect(screen.getByRole('heading', { name: '0.25 km' })).toBeOnTheScreen();
+  });
+
+  it('keeps the run going after a hold that is released early', async () => {
+    const app = await renderLiveRun();
+    await app.advanceClock(90);
+
+    await holdButton('Hold to finish', { durationMs: 800 });
+    await app.act(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
   it('needs no hold with a screen reader', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { holdButton } from '@test/helpers/holdButton';
 import { TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
 import { getLiveRun } from '@test/helpers/recordRun';
 import { renderOnboardedApp } from '@test/helpers/renderApp';
@@ -37,11 +38,8 @@ describe('the speed and incline of Run Setup', () => {
   it('repeat from a long press until its release', async () => {
     const app = await openWorkoutSetup();
 
-    fireEvent(getButton('Increase speed'), 'longPress');
-    await app.advanceClock(0.1);
-    await app.advanceClock(0.1);
-    fireEvent(getButton('Increase speed'), 'pressOut');
-    await app.advanceClock(1);
+    await holdButton('Increase speed', { durationMs: 600, driftPx: 15 });
+    await app.act(() => jest.advanceTimersByTime(1000));
 
     expect(getButton('Speed: 8.3 km/h')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import Square from 'lucide-react-native/icons/square';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable, StyleSheet } from 'react-native';
 
+import { useHoldPress } from '@/features/run/hooks/useHoldPress';
 import { AppText } from '@/shared/components/AppText';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
 import { useHapticPress } from '@/shared/hooks/useHapticPress';
@@ -16,8 +16,12 @@ const RELEASE_DURATION_MS = 150;
 export function FinishButton({ hasIcon, style }) {
   const { t } = useTranslation();
   const { platform, recorder, showToast } = useServices();
-  const [isHeld, setIsHeld] = useState(false);
-  const handlePressIn = useHapticPress(() => setIsHeld(true));
+  const { isHeld, pressProps } = useHoldPress({
+    delayMs: HOLD_DURATION_MS,
+    onHold: handleFinish,
+    onTap: () => showToast(t('run.live.holdToFinish')),
+  });
+  const handlePressIn = useHapticPress(pressProps.onPressIn);
   const scaleX = useAnimatedNumber(isHeld ? 1 : 0, {
     durationMs: isHeld ? HOLD_DURATION_MS : RELEASE_DURATION_MS,
     easing: Easing.linear,
@@ -35,11 +39,8 @@ export function FinishButton({ hasIcon, style }) {
       accessibilityActions={[{ name: 'activate', label: t('run.live.finish') }]}
       onAccessibilityAction={handleFinish}
       onAccessibilityTap={handleFinish}
-      delayLongPress={HOLD_DURATION_MS}
-      onLongPress={handleFinish}
-      onPress={() => showToast(t('run.live.holdToFinish'))}
+      {...pressProps}
       onPressIn={handlePressIn}
-      onPressOut={() => setIsHeld(false)}
       style={[styles.button, style]}
     >
       <Animated.View style={[styles.fill, { transform: [{ scaleX }] }]} />

@@ -1,9 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHoldPress } from '@/features/run/hooks/useHoldPress';
 import { Touchable } from '@/shared/components/Touchable';
 import { useHapticPress } from '@/shared/hooks/useHapticPress';
-import { useServices } from '@/shared/hooks/useServices';
 import { colors, iconSizes, touchSizes } from '@/shared/theme/tokens';
 
 const REPEAT_DELAY_MS = 350;
@@ -11,31 +10,17 @@ const REPEAT_INTERVAL_MS = 100;
 
 /** Calls onPress for a tap, and repeatedly while held. */
 export function RepeatButton({ icon: Icon, label, isAtLimit, onPress, style }) {
-  const { clock } = useServices().platform;
-  const [isHeld, setIsHeld] = useState(false);
   const pressWithHaptic = useHapticPress(onPress);
-  const handleRepeat = useEffectEvent(pressWithHaptic);
-
-  useEffect(() => {
-    if (!isHeld || isAtLimit) return undefined;
-    return clock.startInterval(() => handleRepeat(), REPEAT_INTERVAL_MS);
-  }, [clock, isHeld, isAtLimit]);
-
-  function handleLongPress() {
-    pressWithHaptic();
-    setIsHeld(true);
-  }
+  const { pressProps } = useHoldPress({
+    delayMs: REPEAT_DELAY_MS,
+    repeatIntervalMs: REPEAT_INTERVAL_MS,
+    onHold: () => !isAtLimit && pressWithHaptic(),
+    onTap: onPress,
+  });
 
   // Not disabled at the limit: a button that is disabled while held may never report its release.
   return (
-    <Touchable
-      aria-label={label}
-      delayLongPress={REPEAT_DELAY_MS}
-      onPress={onPress}
-      onLongPress={handleLongPress}
-      onPressOut={() => setIsHeld(false)}
-      style={[styles.button, style]}
-    >
+    <Touchable aria-label={label} {...pressProps} style={[styles.button, style]}>
       <Icon color={isAtLimit ? colors.inactive : colors.textPrimary} size={iconSizes.large} />
     </Touchable>
   );
