@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { HALF_MARATHON_GOAL, WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
 import { closeWeeksAt, recordEasyRun, setLocalTime } from '@test/helpers/planScenarios';
 import { renderPlanTab } from '@test/helpers/renderPlanTab';
-import { pressButton } from '@test/helpers/userActions';
+import { openTab, pressButton } from '@test/helpers/userActions';
 
 /** In week 1, only Monday's easy run was done. */
 function renderSecondWeek() {
@@ -123,6 +123,16 @@ describe('paging', () => {
     await pressButton('Previous week');
 
     await pressButton('Back to this week');
+
+    expect(screen.getByText('22 – 28 March')).toBeOnTheScreen();
+  });
+
+  it('returns to the current week after another tab was selected', async () => {
+    await renderSecondWeek();
+    await pressButton('Previous week');
+
+    await openTab('Home');
+    await openTab('Plan');
 
     expect(screen.getByText('22 – 28 March')).toBeOnTheScreen();
   });

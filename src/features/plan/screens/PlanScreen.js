@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { QueryContent } from '@/shared/components/QueryContent';
@@ -6,9 +7,12 @@ import { Screen } from '@/shared/components/Screen';
 import { WeekPage } from '../components/WeekPage';
 import { usePlanWeek } from '../hooks/usePlanWeek';
 
-export function PlanScreen() {
+export function PlanScreen({ route }) {
   // null follows the current week, so that the screen moves on with the plan each Monday.
   const [weekStart, setWeekStart] = useState(null);
+  // Not useIsFocused: a past week must stay selected while one of its workouts is open above it.
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  if (!isTabSelected && weekStart !== null) setWeekStart(null);
   const weekQuery = usePlanWeek(weekStart);
 
   return (
