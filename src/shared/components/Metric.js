@@ -1,6 +1,10 @@
 import { colors } from '@/shared/theme/tokens';
 
 import { AppText } from './AppText';
+import { FittedText, fittedTextStyle } from './FittedText';
+
+// An ordinary space at the unit's small size is too narrow beside a large figure.
+const THREE_PER_EM_SPACE = '\u2004';
 
 function getUnitVariant(variant) {
   if (variant === 'figureHuge') return 'rowTitle';
@@ -9,11 +13,18 @@ function getUnitVariant(variant) {
 
 /** A number with a small, secondary unit. Spread a quantity into it: `{...formatSpeed(…)}`. */
 export function Metric({ value, unit, variant = 'monoLarge', color, align }) {
-  const unitVariant = getUnitVariant(variant);
   return (
-    <AppText variant={variant} color={color} align={align} numberOfLines={1} adjustsFontSizeToFit>
+    <FittedText variant={variant} color={color} align={align}>
       {value}
-      {unit && <AppText variant={unitVariant} color={colors.textSecondary}>{` ${unit}`}</AppText>}
-    </AppText>
+      {unit && (
+        <AppText
+          variant={getUnitVariant(variant)}
+          color={colors.textSecondary}
+          style={fittedTextStyle}
+        >
+          {THREE_PER_EM_SPACE + unit}
+        </AppText>
+      )}
+    </FittedText>
   );
 }

@@ -2,16 +2,23 @@ import { StyleSheet } from 'react-native';
 
 import { colors, fontFamilies } from './tokens';
 
+// Of both Inter and Chivo Mono.
+export const NATURAL_LINE_HEIGHT_RATIO = 1.2;
+
 function createTextStyle(fontFamily, fontSize, lineHeight, color = colors.textPrimary) {
   return { fontFamily, fontSize, lineHeight, color, letterSpacing: 0 };
 }
 
 // Tabular figures have equal widths, so a changing number does not shift.
-function createFigureStyle(fontSize) {
+function createFigureStyle(fontSize, letterSpacing) {
   return {
-    ...createTextStyle(fontFamilies.extraBold, fontSize, Math.round(fontSize * 1.2)),
+    ...createTextStyle(
+      fontFamilies.extraBold,
+      fontSize,
+      Math.round(fontSize * NATURAL_LINE_HEIGHT_RATIO),
+    ),
     fontVariant: ['tabular-nums'],
-    letterSpacing: fontSize * -0.04,
+    letterSpacing,
   };
 }
 
@@ -31,10 +38,10 @@ export const textStyles = StyleSheet.create({
     textTransform: 'uppercase',
   },
 
-  figureHero: createFigureStyle(104),
-  figureHuge: createFigureStyle(56),
-  figureLarge: createFigureStyle(40),
-  figure: createFigureStyle(30),
+  figureHero: createFigureStyle(100, -2),
+  figureHuge: createFigureStyle(56, -1),
+  figureLarge: createFigureStyle(40, -0.5),
+  figure: createFigureStyle(30, -0.3),
   monoLarge: { ...createTextStyle(fontFamilies.monoBold, 20, 26), letterSpacing: -0.5 },
   monoStrong: createTextStyle(fontFamilies.monoBold, 15, 20),
   mono: {
