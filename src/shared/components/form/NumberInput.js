@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.surfaceVariant,
   },
-  focused: { borderColor: colors.brand },
+  // Not the brand colour, which is too close to that of an error.
+  focused: { borderColor: colors.textPrimary },
   invalid: { borderColor: colors.destructive },
   input: {
     flex: 1,
