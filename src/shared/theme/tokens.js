@@ -45,7 +45,7 @@ export const fontFamilies = {
 
 export const space = { tiny: 4, small: 8, stack: 10, medium: 12, card: 16, gutter: 20, large: 28 };
 
-export const radii = { bar: 5, control: 12, row: 16, card: 20, sheet: 28, pill: 999 };
+export const radii = { column: 3, bar: 5, control: 12, row: 16, card: 20, sheet: 28, pill: 999 };
 
 export const touchSizes = { minimum: 48, main: 56, running: 64 };
 

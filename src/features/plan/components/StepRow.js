@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isWorkStep } from '@/domain/workoutSteps';
 import { AppText } from '@/shared/components/AppText';
 import { Metric } from '@/shared/components/Metric';
+import { StepMarker } from '@/shared/components/workout/StepMarker';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { applyOpacity, radii, space } from '@/shared/theme/tokens';
+import { space } from '@/shared/theme/tokens';
 import { formatIncline, formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatText';
 import { formatStepLength } from '@/shared/utils/formatWorkout';
@@ -13,11 +13,10 @@ import { formatStepLength } from '@/shared/utils/formatWorkout';
 export function StepRow({ step, color }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const backgroundColor = isWorkStep(step) ? color : applyOpacity(color, 0.4);
 
   return (
     <View accessible style={styles.row}>
-      <View style={[styles.marker, { backgroundColor }]} />
+      <StepMarker step={step} color={color} />
       <View style={styles.texts}>
         <AppText variant="rowTitle">{t(`workout.steps.${step.kind}`)}</AppText>
         <AppText variant="mono">
@@ -34,7 +33,6 @@ export function StepRow({ step, color }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
-  marker: { alignSelf: 'stretch', width: 4, borderRadius: radii.pill },
   texts: { flex: 1 },
   speed: { alignItems: 'flex-end' },
 });

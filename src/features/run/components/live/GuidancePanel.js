@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLiveRun } from '@/features/run/hooks/useLiveRun';
-import { AppText } from '@/shared/components/AppText';
+import { FittedText } from '@/shared/components/FittedText';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { Panel } from '@/shared/components/Panel';
 import { colors, space, workoutColors } from '@/shared/theme/tokens';
 
+import { LiveSpeedProfile } from './LiveSpeedProfile';
 import { StepCountdown } from './StepCountdown';
 import { StepFooter } from './StepFooter';
-import { WorkoutPosition } from './WorkoutPosition';
 
-function CurrentStepPanel({ step, hasProfile }) {
+function CurrentStepPanel({ step, isCompact }) {
   const { t } = useTranslation();
-  const steps = useLiveRun((run) => run.guidance.steps);
+  const stepCount = useLiveRun((run) => run.guidance.steps.length);
   const stepIndex = useLiveRun((run) => run.guidance.stepIndex);
   const color = useLiveRun((run) => workoutColors[run.workoutType]);
 
@@ -22,36 +22,36 @@ function CurrentStepPanel({ step, hasProfile }) {
     if (step.repeatCount > 1) {
       return t('run.guidance.repeat', { number: step.repeatIndex + 1, total: step.repeatCount });
     }
-    return t('run.guidance.step', { number: stepIndex + 1, count: steps.length });
+    return t('run.guidance.step', { number: stepIndex + 1, count: stepCount });
   }
 
   return (
     <Panel accent={color} style={styles.panel}>
-      <View style={[styles.row, hasProfile && styles.headingAboveProfile]}>
+      <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          <FittedText variant="label" color={color}>
             {getPositionLabel()}
-          </AppText>
-          <AppText variant="cardTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+          </FittedText>
+          <FittedText variant="cardTitle" role="heading">
             {t(`workout.steps.${step.kind}`)}
-          </AppText>
+          </FittedText>
         </View>
-        <StepCountdown variant={hasProfile ? 'figureLarge' : 'figure'} />
+        <StepCountdown variant={isCompact ? 'figure' : 'figureLarge'} />
       </View>
-      {hasProfile && <WorkoutPosition steps={steps} stepIndex={stepIndex} color={color} />}
-      <StepFooter step={step} />
+      {!isCompact && <LiveSpeedProfile color={color} />}
+      <StepFooter step={step} isCompact={isCompact} />
     </Panel>
   );
 }
 
 /** The current and next step of a guided run. Renders nothing for a free run. */
-export function GuidancePanel({ hasProfile }) {
+export function GuidancePanel({ isCompact }) {
   const { t } = useTranslation();
   const isGuided = useLiveRun((run) => run.guidance !== null);
   const step = useLiveRun((run) => run.guidance?.step);
 
   if (!isGuided) return null;
-  if (step) return <CurrentStepPanel step={step} hasProfile={hasProfile} />;
+  if (step) return <CurrentStepPanel step={step} isCompact={isCompact} />;
   return (
     <IconRowPanel
       isHighlighted
@@ -66,6 +66,5 @@ export function GuidancePanel({ hasProfile }) {
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingTop: space.medium, paddingBottom: space.tiny },
   row: { flexDirection: 'row', alignItems: 'center' },
-  headingAboveProfile: { marginBottom: space.stack },
   texts: { flex: 1 },
 });

@@ -15,7 +15,7 @@ export function OutdoorDashboard({ isCompact }) {
       <LiveDistance isLarge={!isCompact && !hasPanel} />
       <LiveFigureGrid layout={isCompact && hasPanel ? 'smallRow' : 'twoColumns'} />
       <RunNoticeGate>
-        <GuidancePanel hasProfile={!isCompact} />
+        <GuidancePanel isCompact={isCompact} />
       </RunNoticeGate>
     </>
   );

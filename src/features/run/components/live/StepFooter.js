@@ -12,9 +12,9 @@ import { formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
 
 const SKIP_HIT_SLOP = { top: touchSizes.running - touchSizes.minimum };
 
-function StepTarget({ caption, quantity, variant = 'noteStrong' }) {
+function StepTarget({ caption, quantity, isLarge }) {
   return (
-    <AppText variant={variant}>
+    <AppText variant={isLarge ? 'button' : 'noteStrong'}>
       <AppText variant="note">{`${caption} `}</AppText>
       {`${quantity.value}\u00A0${quantity.unit}`}
     </AppText>
@@ -22,7 +22,7 @@ function StepTarget({ caption, quantity, variant = 'noteStrong' }) {
 }
 
 /** The next step and Skip. Outdoors, steps have a pace instead of a speed, and `step` shows its own. */
-export function StepFooter({ step }) {
+export function StepFooter({ step, isCompact }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const { recorder } = useServices();
@@ -35,13 +35,14 @@ export function StepFooter({ step }) {
       <View style={styles.texts}>
         {isOutdoor && (
           <StepTarget
-            variant="button"
+            isLarge
             caption={t('run.guidance.target')}
             quantity={formatTarget(step.speedKmh, units)}
           />
         )}
         {nextStep ? (
           <StepTarget
+            isLarge={!isOutdoor && !isCompact}
             caption={t('run.guidance.next', {
               step: t(`workout.steps.${nextStep.kind}`).toLowerCase(),
             })}

@@ -23,7 +23,7 @@ export function TreadmillDashboard({ isCompact }) {
         <LiveFigureGrid layout={height >= MIN_HEIGHT_FOR_LARGE_FIGURES ? 'large' : 'row'} />
       </View>
       <RunNoticeGate>
-        <GuidancePanel hasProfile={!isCompact} />
+        <GuidancePanel isCompact={isCompact} />
         <TreadmillControls {...settings} isCompact={isCompact} onChange={recorder.changeSettings} />
       </RunNoticeGate>
     </>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isWorkStep } from '@/domain/workoutSteps';
 import { AppText } from '@/shared/components/AppText';
+import { StepMarker } from '@/shared/components/workout/StepMarker';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { applyOpacity, colors, radii } from '@/shared/theme/tokens';
+import { colors } from '@/shared/theme/tokens';
 import { formatPace, formatSpeed, getUnitLabel } from '@/shared/utils/formatQuantity';
 import { formatStepLength } from '@/shared/utils/formatWorkout';
 
@@ -45,11 +45,10 @@ function StepRow({ planned, actual, isTreadmill, color }) {
   const plannedEffort = formatEffort(planned, { planned, isTreadmill, units });
   const actualEffort = actual && formatEffort(actual, { planned, isTreadmill, units });
   const labelKey = actual ? 'summary.steps.row' : 'summary.steps.notRunRow';
-  const backgroundColor = isWorkStep(planned) ? color : applyOpacity(color, 0.4);
 
   return (
     <SummaryRow label={t(labelKey, { name, planned: plannedEffort, actual: actualEffort })}>
-      <View style={[styles.marker, { backgroundColor }]} />
+      <StepMarker step={planned} color={color} />
       <AppText variant="noteStrong" style={styles.name}>
         {name}
       </AppText>
@@ -91,7 +90,6 @@ export function StepsPanel({ stepResults, isTreadmill, color }) {
 }
 
 const styles = StyleSheet.create({
-  marker: { alignSelf: 'stretch', width: 4, borderRadius: radii.pill },
   name: { flex: 1 },
   column: { minWidth: '24%' },
 });
