@@ -26,8 +26,8 @@ describe('active weight goal', () => {
   });
 
   it.each([
-    [1, 'Running alone gets you there in time.'],
-    [4, 'Running alone burns about 2.4 kg by your date.'],
+    [1, 'Your plan gets you there in time.'],
+    [4, 'Your plan burns about 2.4 kg by your date, not counting diet.'],
   ])('says what running contributes to %d kg', async (targetLossKg, expected) => {
     await renderOnboardedApp({ goal: { ...WEIGHT_GOAL, targetLossKg } });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { space } from '@/shared/theme/tokens';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
 
 import { PanelHeader } from './PanelHeader';
 import { PanelSection, SectionedPanel } from './SectionedPanel';
@@ -20,7 +21,7 @@ export function GoalOutcomePanel({ accent, description, primaryAction, children,
     <SectionedPanel accent={accent}>
       <PanelSection>
         <PanelHeader accent={accent} {...headerProps} />
-        <AppText>{description}</AppText>
+        <AppText>{preventBreaksAfterNumbers(description)}</AppText>
         <View style={styles.actions}>
           {primaryAction && (
             <ActionButton size="minimum" accent={accent} style={styles.action} {...primaryAction} />

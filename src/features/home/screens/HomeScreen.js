@@ -1,10 +1,7 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
 
 import { isRaceDay } from '@/domain/goal/raceGoal';
-import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { PageTitle } from '@/shared/components/PageTitle';
-import { PlaceholderPanel } from '@/shared/components/PlaceholderPanel';
 import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
 import { formatDate } from '@/shared/utils/formatDate';
@@ -13,7 +10,6 @@ import { DayAgenda } from '../components/agenda/DayAgenda';
 import { CaloriesPanel } from '../components/calories/CaloriesPanel';
 import { NewRunButton } from '../components/NewRunButton';
 import { RaceGoal } from '../components/raceGoal/RaceGoal';
-import { ShorterWeekPanel } from '../components/week/ShorterWeekPanel';
 import { WeekPanel } from '../components/week/WeekPanel';
 import { WeightGoal } from '../components/weightGoal/WeightGoal';
 import { useOverview } from '../hooks/useOverview';
@@ -31,17 +27,9 @@ function HomeContent({ overview }) {
         <NewRunButton />
       </PageTitle>
       <DayAgenda agenda={agenda} goal={goal} />
-      {canKeepLastWeekDistance(week) && <ShorterWeekPanel week={week} />}
-      {!hasRuns && (
-        <PlaceholderPanel
-          icon={Footprints}
-          title={t('home.noRuns.title')}
-          description={t('home.noRuns.description')}
-        />
-      )}
+      <WeekPanel week={week} days={weekDays} hasRuns={hasRuns} />
       <CaloriesPanel gauges={calorieGauges} isRaceDay={isRaceDay(goal, today)} />
       <Goal goal={goal} progress={goalProgress} />
-      <WeekPanel week={week} days={weekDays} />
     </>
   );
 }

@@ -10,8 +10,8 @@ import { formatNumber } from '@/shared/utils/formatQuantity';
 // In viewBox units; the ring scales with its column up to MAX_RING_SIZE points.
 const VIEW_BOX_SIZE = 100;
 const STROKE_WIDTH = 9;
-const CENTRE = VIEW_BOX_SIZE / 2;
-const RADIUS = CENTRE - STROKE_WIDTH / 2;
+const CENTER = VIEW_BOX_SIZE / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const MAX_RING_SIZE = 92;
 // Five digits need a smaller font to fit the ring on a 320-point screen.
@@ -22,8 +22,8 @@ function Arc({ ref, color, strokeDashoffset }) {
   return (
     <Circle
       ref={ref}
-      cx={CENTRE}
-      cy={CENTRE}
+      cx={CENTER}
+      cy={CENTER}
       r={RADIUS}
       fill="none"
       stroke={color}
@@ -31,7 +31,7 @@ function Arc({ ref, color, strokeDashoffset }) {
       strokeLinecap="round"
       strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
       strokeDashoffset={strokeDashoffset}
-      transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
+      transform={`rotate(-90 ${CENTER} ${CENTER})`}
     />
   );
 }
@@ -99,7 +99,8 @@ export function CalorieGauge({ label, color, burnedKcal, targetKcal, noTargetLab
 
 const styles = StyleSheet.create({
   gauge: { flex: 1, alignItems: 'center', gap: space.small },
-  ring: { width: '100%', maxWidth: MAX_RING_SIZE, aspectRatio: 1 },
+  // Yoga applies aspectRatio before maxWidth, so the height needs its own limit.
+  ring: { width: '100%', maxWidth: MAX_RING_SIZE, maxHeight: MAX_RING_SIZE, aspectRatio: 1 },
   figures: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   burned: { fontSize: 16, letterSpacing: -1 },
   compactBurned: { fontSize: 14 },
