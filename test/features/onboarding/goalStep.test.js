@@ -22,14 +22,16 @@ async function enterCustomTime({ hours, minutes }) {
 }
 
 describe('race goal', () => {
-  it('shows the pace of a preset, and a treadmill speed that is rounded up', async () => {
+  it.each([
+    ['pace', '5:41 /km'],
+    ['rounded-up treadmill speed', '10.6 km/h'],
+  ])('shows the %s of a preset', async (_, expectedText) => {
     await renderGoalOfKind('Run a race');
 
     await selectOption('Marathon');
     await selectOption('Sub-4:00');
 
-    expect(screen.getByText('5:41 /km')).toBeOnTheScreen();
-    expect(screen.getByText('10.6 km/h')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('saves a typed time', async () => {
@@ -82,13 +84,15 @@ describe('race goal', () => {
 });
 
 describe('weight goal', () => {
-  it('shows the weekly loss and the target weight for the default 12 weeks', async () => {
+  it.each([
+    ['weekly loss', '0.5 kg'],
+    ['target weight', '64.0 kg'],
+  ])('shows the %s for the default 12 weeks', async (_, expectedText) => {
     await renderGoalOfKind('Lose weight');
 
     await enterText('Weight to lose', '6');
 
-    expect(screen.getByText('0.5 kg')).toBeOnTheScreen();
-    expect(screen.getByText('64.0 kg')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('saves the loss and the target date', async () => {
@@ -110,7 +114,7 @@ describe('weight goal', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^That's more than 1 kg a week/);
   });
 
-  it('refuses a loss that ends below a BMI of 18.5, and names the largest one', async () => {
+  it('names the largest allowed loss for one that ends below a BMI of 18.5', async () => {
     await renderGoalOfKind('Lose weight');
     await enterText('Weight to lose', '20');
 

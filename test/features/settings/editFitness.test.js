@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { setLocalTime } from '@test/helpers/planScenarios';
 import { renderSettingsEditor } from '@test/helpers/settingsActions';
 import { enterText, pressButton } from '@test/helpers/userActions';
 
@@ -26,6 +27,14 @@ describe('editing fitness', () => {
       expect(week.plannedDistanceM).toBe(expectedDistanceM);
     },
   );
+
+  it('dates the answers, which the plan outgrows', async () => {
+    await renderSettingsEditor('Fitness', {
+      arrange: (app) => setLocalTime(app, '2027-04-01T07:00'),
+    });
+
+    expect(screen.getByText(/^Your answers from 15 March 2027/)).toBeOnTheScreen();
+  });
 
   it('shows the saved values in Settings', async () => {
     await renderRestartSheet();

@@ -5,8 +5,8 @@ import { chipRowStyle, ChoiceChip, getChipColumnStyle } from '@/shared/component
 import { formatWeekday } from '@/shared/utils/formatDate';
 
 const DAY_INDEXES = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => dayIndex);
-// Puts the weekend on its own row.
-const COLUMN_COUNT = 5;
+// Seven touch targets do not fit in one row.
+const COLUMN_COUNT = 4;
 
 /** Selects any number of weekdays. `value` is their day indexes in ascending order. */
 export function WeekdayChips({ value, onChange }) {

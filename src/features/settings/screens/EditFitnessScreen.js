@@ -7,6 +7,7 @@ import { QueryScreen } from '@/shared/components/QueryScreen';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { FitnessFields } from '@/shared/profileForms/fitness/FitnessFields';
 import { parseFitnessValues, toFitnessValues } from '@/shared/profileForms/fitness/fitnessValues';
+import { formatInstant } from '@/shared/utils/formatDate';
 
 import { EditScreenFrame } from '../components/EditScreenFrame';
 import { RestartSheet } from '../components/RestartSheet';
@@ -39,7 +40,9 @@ function FitnessEditor({ fitness, onSaved }) {
     <EditScreenFrame
       control={control}
       title={t('settings.fitness.title')}
-      description={t('settings.fitness.description')}
+      description={t('settings.fitness.description', {
+        date: formatInstant(new Date(fitness.recordedAt), 'dayMonthYear'),
+      })}
       isSaving={isSaving}
       onSave={handleSubmit(openRestartSheet)}
     >
