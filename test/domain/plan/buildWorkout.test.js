@@ -75,6 +75,18 @@ describe('buildWorkout', () => {
     );
   });
 
+  it('limits the tempo step to continuousRunMin, between walk breaks, for a new runner', () => {
+    const workout = buildWorkout('tempo', 6000, buildAbility({ continuousRunMin: 15 }));
+
+    expect(describeSteps(workout)).toEqual([
+      'warmup 2000 m at 10',
+      'walk 60 s at 5.5',
+      'tempo 2500 m at 11.3',
+      'walk 60 s at 5.5',
+      'cooldown 1300 m at 10',
+    ]);
+  });
+
   it('limits the tempo step to 30 minutes', () => {
     const workout = buildWorkout('tempo', 13000, buildAbility());
 

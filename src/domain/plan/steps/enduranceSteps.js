@@ -3,20 +3,10 @@ import { calculateDistanceM, calculateDurationSec } from '@/domain/speed';
 import { SECONDS_PER_MINUTE } from '@/domain/units';
 
 import { createStep, repeatSteps, sumStepDistanceM } from './createSteps';
+import { createWalkBreak, getMaxUnbrokenSec, needsWalkBreak } from './walkBreaks';
 
-const WALK_BREAK_SEC = 60;
-// The multiple of continuousRunMin that may be run without a walk break.
-const MAX_UNBROKEN_FACTOR = 1.5;
 const MIN_RACE_PACE_RUN_M = 12000;
 const RACE_PACE_SHARE = 0.2;
-
-function getMaxUnbrokenSec({ continuousRunMin }) {
-  return continuousRunMin * MAX_UNBROKEN_FACTOR * SECONDS_PER_MINUTE;
-}
-
-function createWalkBreak({ speeds }) {
-  return createStep('walk', speeds.walkKmh, { durationSec: WALK_BREAK_SEC });
-}
 
 /** Covers distanceM at speedKmh, with as few walk breaks as the runner's ability allows. */
 function buildSteadySteps({ kind, speedKmh, distanceM }, ability) {
@@ -43,9 +33,8 @@ export function buildLongSteps(distanceM, ability) {
   const unbrokenSec =
     calculateDurationSec(distanceM - racePaceM, easyKmh) +
     calculateDurationSec(racePaceM, racePaceKmh);
-  const needsWalkBreak = Math.round(unbrokenSec) > getMaxUnbrokenSec(ability);
   const finalSteps = [
-    ...(needsWalkBreak ? [createWalkBreak(ability)] : []),
+    ...(needsWalkBreak(unbrokenSec, ability) ? [createWalkBreak(ability)] : []),
     ...buildSteadySteps({ kind: 'racePace', speedKmh: racePaceKmh, distanceM: racePaceM }, ability),
   ];
   return [...buildEasySteps(distanceM - sumStepDistanceM(finalSteps), ability), ...finalSteps];

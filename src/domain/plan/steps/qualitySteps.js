@@ -3,7 +3,8 @@ import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { calculateDistanceM, calculateDurationSec } from '@/domain/speed';
 import { SECONDS_PER_MINUTE } from '@/domain/units';
 
-import { alternateSteps, createStep, sumStepDistanceM } from './createSteps';
+import { alternateSteps, createStep, sumStepDistanceM, sumStepDurationSec } from './createSteps';
+import { createWalkBreak, needsWalkBreak } from './walkBreaks';
 
 // The warm-up's share of the distance outside the main steps. The cool-down takes the rest.
 const WARMUP_SHARE = 0.6;
@@ -27,7 +28,7 @@ function calculateWorkDistanceM(distanceM, speedKmh, { maxShare, maxDurationSec 
 }
 
 function addWarmupAndCooldown(mainSteps, distanceM, speeds) {
-  const remainingM = distanceM - sumStepDistanceM(mainSteps);
+  const remainingM = roundPlanDistance(distanceM - sumStepDistanceM(mainSteps));
   const warmupM = roundPlanDistance(remainingM * WARMUP_SHARE);
   return [
     createStep('warmup', speeds.warmupKmh, { distanceM: warmupM }),
@@ -36,11 +37,21 @@ function addWarmupAndCooldown(mainSteps, distanceM, speeds) {
   ];
 }
 
-export function buildTempoSteps(distanceM, { speeds }) {
+function createTempoStep(maxDistanceM, speedKmh) {
+  const distanceM = Math.floor(maxDistanceM / TEMPO_INCREMENT_M) * TEMPO_INCREMENT_M;
+  return createStep('tempo', speedKmh, { distanceM: Math.max(TEMPO_INCREMENT_M, distanceM) });
+}
+
+export function buildTempoSteps(distanceM, ability) {
+  const { speeds, continuousRunMin } = ability;
   const workM = calculateWorkDistanceM(distanceM, speeds.tempoKmh, TEMPO_WORK);
-  const tempoM = Math.floor(workM / TEMPO_INCREMENT_M) * TEMPO_INCREMENT_M;
-  const tempoStep = createStep('tempo', speeds.tempoKmh, { distanceM: tempoM });
-  return addWarmupAndCooldown([tempoStep], distanceM, speeds);
+  const steps = addWarmupAndCooldown([createTempoStep(workM, speeds.tempoKmh)], distanceM, speeds);
+  if (!needsWalkBreak(sumStepDurationSec(steps), ability)) return steps;
+
+  const continuousM = calculateDistanceM(speeds.tempoKmh, continuousRunMin * SECONDS_PER_MINUTE);
+  const tempoStep = createTempoStep(Math.min(workM, continuousM), speeds.tempoKmh);
+  const walkBreak = createWalkBreak(ability);
+  return addWarmupAndCooldown([walkBreak, tempoStep, walkBreak], distanceM, speeds);
 }
 
 export function buildIntervalSteps(distanceM, { speeds }) {
