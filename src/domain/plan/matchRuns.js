@@ -21,8 +21,8 @@ function chooseWorkout(run, candidates) {
 }
 
 /**
- * Matches finished `runs`, ordered by start, to the undone `workouts` of their dates. Runs that
- * already have a workout go first and keep it, so a free run never takes a guided run's workout.
+ * Matches finished `runs`, ordered by start, to the undone `workouts` of their dates. A run that is
+ * linked to one of those goes first and keeps it, so a free run never takes a guided run's workout.
  *
  * @returns {{workoutIdByRunId: Map, runIdByWorkoutId: Map}} The workout of each matched run, and
  *   the run that completed each done workout.
@@ -30,8 +30,12 @@ function chooseWorkout(run, candidates) {
 export function matchRuns(runs, workouts) {
   const workoutIdByRunId = new Map();
   const runIdByWorkoutId = new Map();
-  const linkedRuns = runs.filter((run) => run.plannedWorkoutId !== null);
-  const unlinkedRuns = runs.filter((run) => run.plannedWorkoutId === null);
+  const isLinked = (run) =>
+    workouts.some(
+      ({ id, localDate }) => id === run.plannedWorkoutId && localDate === run.localDate,
+    );
+  const linkedRuns = runs.filter(isLinked);
+  const unlinkedRuns = runs.filter((run) => !isLinked(run));
 
   for (const run of [...linkedRuns, ...unlinkedRuns]) {
     const candidates = workouts.filter(

@@ -87,4 +87,13 @@ describe('matchRuns', () => {
 
     expect(runIdByWorkoutId).toEqual(new Map([[1, 11]]));
   });
+
+  it('gives no priority to a run whose workout has moved to another day', () => {
+    const movedWorkout = { ...LONG_WORKOUT, localDate: '2027-03-18' };
+    const runs = [buildRun({ plannedWorkoutId: 2 }), buildRun({ id: 11, plannedWorkoutId: 1 })];
+
+    const { runIdByWorkoutId } = matchRuns(runs, [EASY_WORKOUT, movedWorkout]);
+
+    expect(runIdByWorkoutId).toEqual(new Map([[1, 11]]));
+  });
 });
