@@ -1,7 +1,7 @@
 import { countDaysBetween, getWeekStart } from '@/domain/calendar';
 
 function hasRaceDate(goal) {
-  return goal.kind === 'race' && goal.targetDate !== null;
+  return goal.kind === 'race' && Boolean(goal.targetDate);
 }
 
 /** Returns 0 on race day, a negative count after it, and null for a goal without a race date. */

@@ -14,7 +14,7 @@ import { clamp } from '@/domain/math';
 
 import { calculateNextContinuousRunMin, getInitialContinuousRunMin } from './continuousRunning';
 import { MIN_WORKOUT_DISTANCE_M, sumTargetDistanceM } from './planDistance';
-import { getRaceDay, getRacePhase } from './racePhase';
+import { getRacePhase } from './racePhase';
 import { scheduleOpeningWorkout } from './rearrangeWorkouts';
 import { findFallbackDay, listAllowedDays } from './runDays';
 import { scheduleWorkouts } from './scheduleWorkouts';
@@ -29,11 +29,10 @@ import {
 const WORKOUT_COUNT_LIMITS = { min: 3, max: 5 };
 
 /** Returns the days, distanceM and preferredCount of a WeekOutline. */
-function chooseSchedule({ goal, baseline, runDays }, phase, volume) {
-  const raceDay = getRaceDay({ phase, goal });
-  const days = listAllowedDays({ runDays, phase, raceDay });
+function chooseSchedule({ baseline, runDays }, { phase, imminentRaceDay }, volume) {
+  const days = listAllowedDays({ runDays, phase, imminentRaceDay });
   if (days.length === 0) {
-    const fallbackDay = findFallbackDay({ runDays, raceDay });
+    const fallbackDay = findFallbackDay({ runDays, imminentRaceDay });
     return { days: [fallbackDay], distanceM: MIN_WORKOUT_DISTANCE_M, preferredCount: 1 };
   }
   const { min, max } = WORKOUT_COUNT_LIMITS;
@@ -48,7 +47,7 @@ function buildFullWeek(inputs, { weekStart, weekNumber, racePhase, volume, conti
   const { goal, runDays, referenceSpeedKmh } = inputs;
   const { phase } = racePhase;
   const ability = { speeds: calculateTrainingSpeeds({ ...inputs, phase }), continuousRunMin };
-  const schedule = chooseSchedule(inputs, phase, volume);
+  const schedule = chooseSchedule(inputs, racePhase, volume);
   const workouts = scheduleWorkouts({ ...schedule, ...racePhase, weekNumber, goal, ability });
   return {
     goal,

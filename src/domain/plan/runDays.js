@@ -1,6 +1,7 @@
 // Days are indexes, from 0 for Monday to 6 for Sunday, in ascending order.
 
 import { DAYS_PER_WEEK } from '@/domain/calendar';
+import { RUN_DAY_COUNT_LIMITS } from '@/domain/profileLimits';
 
 const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6];
 // Leaves a rest day before the quality session on Thursday and before the long run on Sunday.
@@ -10,16 +11,19 @@ const REST_DAYS_BEFORE_RACE = 1;
 const FIRST_RECOVERY_RUN_DAY = 2;
 
 /** Returns the days that may hold a workout. The rest around a race can leave none. */
-export function listAllowedDays({ runDays, phase, raceDay }) {
+export function listAllowedDays({ runDays, phase, imminentRaceDay }) {
   const days = runDays ?? ALL_DAYS;
-  if (phase === 'race') return days.filter((day) => day < raceDay - REST_DAYS_BEFORE_RACE);
+  if (imminentRaceDay !== null) {
+    const firstRestDay = imminentRaceDay - REST_DAYS_BEFORE_RACE;
+    return days.filter((day) => day < firstRestDay).slice(0, RUN_DAY_COUNT_LIMITS.max);
+  }
   if (phase === 'recovery') return days.filter((day) => day >= FIRST_RECOVERY_RUN_DAY);
   return runDays ?? DEFAULT_RUN_DAYS;
 }
 
 /** Returns the day for the single minimal workout of a week without an allowed day. */
-export function findFallbackDay({ runDays, raceDay }) {
-  return (runDays ?? ALL_DAYS).findLast((day) => day !== raceDay);
+export function findFallbackDay({ runDays, imminentRaceDay }) {
+  return (runDays ?? ALL_DAYS).findLast((day) => day !== imminentRaceDay);
 }
 
 /** Weeks repeat, so Sunday and Monday are one day apart. */

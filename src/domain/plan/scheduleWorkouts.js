@@ -8,6 +8,7 @@
  * @property {number} weekNumber
  * @property {'build'|'taper'|'race'|'recovery'} phase
  * @property {number} volumeShare The share of the volume before the taper; 1 in the 'build' phase.
+ * @property {number|null} imminentRaceDay See getRacePhase.
  * @property {object} goal
  * @property {import('./buildWorkout').Ability} ability
  */

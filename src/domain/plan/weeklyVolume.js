@@ -55,7 +55,7 @@ export function calculateNextVolume(previousWeek) {
 
 /** Returns the distance that the taper and the recovery week are shares of. */
 export function getPreTaperDistanceM({ phase, basisDistanceM, fullDistanceM }) {
-  return ['taper', 'race'].includes(phase) ? basisDistanceM : fullDistanceM;
+  return phase === 'build' ? fullDistanceM : basisDistanceM;
 }
 
 export function canKeepLastWeekDistance(week) {

@@ -29,7 +29,7 @@ function chooseQualityType(outline) {
 }
 
 function chooseKeyTypes(outline) {
-  if (outline.phase === 'race') return [];
+  if (outline.imminentRaceDay !== null) return [];
   if (outline.goal.kind === 'weight') return ['easy', 'walkrun'];
   return hasQualitySession(outline) ? ['long', chooseQualityType(outline)] : ['long'];
 }

@@ -72,7 +72,7 @@ export function createSlots(outline, workoutCount) {
   const [firstSlot, ...otherSlots] = slots;
 
   if (workoutCount === 1 || firstSlot.type === 'walkrun') return slots;
-  if (outline.phase === 'race') {
+  if (outline.imminentRaceDay !== null) {
     return [{ ...firstSlot, relativeSize: PRE_RACE_RUN_RELATIVE_SIZE }, ...otherSlots];
   }
   if (outline.goal.kind === 'weight') {

@@ -61,6 +61,24 @@ describe('the weeks around a race', () => {
   });
 });
 
+describe('the week before race week', () => {
+  it.each([
+    ['Monday', '2027-04-05', ['easy', 'easy', 'easy', 'easy']],
+    ['Thursday', '2027-04-08', ['easy', 'easy', 'easy', 'easy']],
+    ['Friday', '2027-04-09', ['easy', 'interval', 'easy', 'long']],
+  ])('of a race on %s, %s, has the workouts %j', (_, targetDate, expectedTypes) => {
+    const week = simulateRaceSeason({ targetDate })[RACE_WEEK_INDEX - 1];
+
+    expect(listWorkoutValues(week, 'type')).toEqual(expectedTypes);
+  });
+
+  it('rests on the Sunday before a Monday race', () => {
+    const weeks = simulateRaceSeason({ targetDate: '2027-04-05', runDays: [1, 3, 6] });
+
+    expect(listWorkoutValues(weeks[RACE_WEEK_INDEX - 1], 'day')).toEqual([1, 3]);
+  });
+});
+
 describe('race week', () => {
   it('has only easy runs, the shortest last, and rests the day before the race', () => {
     const raceWeek = simulateRaceSeason()[RACE_WEEK_INDEX];
@@ -99,5 +117,14 @@ describe('the recovery week', () => {
     const week = buildNextWeek(buildPlanInputs({ goal: WEIGHT_GOAL }), raceWeek);
 
     expect(week).toMatchObject({ phase: 'recovery', fullDistanceM: 20000 });
+  });
+
+  it('passes the distance before the first taper on to a second taper', () => {
+    const recoveryWeek = simulateRaceSeason()[RACE_WEEK_INDEX + 1];
+    const goal = { ...MARATHON_GOAL, targetDate: '2027-05-02' };
+
+    const week = buildNextWeek(buildPlanInputs({ goal }), recoveryWeek);
+
+    expect(week).toMatchObject({ phase: 'taper', fullDistanceM: 22000 });
   });
 });

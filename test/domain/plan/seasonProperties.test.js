@@ -1,3 +1,4 @@
+import { countDaysToRace } from '@/domain/goal/raceGoal';
 import { sumBy } from '@/domain/math';
 import { getStepDistanceM, getStepDurationSec } from '@/domain/workoutSteps';
 import { generateSeasonWeeks } from '@test/helpers/generateSeasons';
@@ -15,7 +16,8 @@ const runningWeeks = fullWeeks.filter((week) => week.continuousRunMin >= 10);
 
 const isLong = (workout) => workout.type === 'long';
 const isQuality = (workout) => ['tempo', 'interval', 'test5k'].includes(workout.type);
-const isTraining = (week) => ['build', 'taper'].includes(week.phase);
+const isTraining = ({ phase, goal, weekStart }) =>
+  phase === 'build' || (phase === 'taper' && countDaysToRace(goal, weekStart) > 10);
 
 function expectAll(items, predicate) {
   expect(items.length).toBeGreaterThan(50);
@@ -168,6 +170,14 @@ describe('every workout of 52-week seasons', () => {
       structuredWorkouts,
       ({ steps }) => steps[0].kind === 'warmup' && steps.at(-1).kind === 'cooldown',
     );
+  });
+
+  it('is an easy run or walk-run in the four days before a race', () => {
+    const preRaceWorkouts = workouts
+      .filter(({ week }) => ['taper', 'race'].includes(week.phase))
+      .filter(({ day, week }) => countDaysToRace(week.goal, week.weekStart) - day <= 4);
+
+    expectAll(preRaceWorkouts, ({ type }) => ['easy', 'walkrun'].includes(type));
   });
 
   it('falls on a chosen run day', () => {
