@@ -4,6 +4,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { toLocalDate } from '@/domain/calendar';
 import { roundToDecimals } from '@/domain/math';
+import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { isRunTooShort, MIN_RUN_DISTANCE_M, MIN_RUN_DURATION_SEC } from '@/domain/runLimits';
 import { sumSegmentCalories, sumSegmentDistanceM } from '@/domain/segments';
 import { calculateSpeedKmh, SPEED_LIMITS_KMH } from '@/domain/speed';
@@ -19,6 +20,13 @@ export const PAST_RUN_DURATION_LIMITS_SEC = {
 // Removes floating-point noise, which would give 8.2 km in 61:30 (8 km/h) the walking equation.
 const SPEED_DECIMAL_COUNT = 9;
 
+// 13.1 mi and 26.2 mi in whole metres. Runners type them for the races, which are slightly longer.
+const RACE_DISTANCES_BY_ENTERED_M = { 21082: RACE_DISTANCES_M.half, 42165: RACE_DISTANCES_M.full };
+
+function resolveEnteredDistanceM(enteredM) {
+  return RACE_DISTANCES_BY_ENTERED_M[Math.round(enteredM)] ?? enteredM;
+}
+
 function calculateMeanSpeedKmh({ distanceM, durationSec }) {
   return roundToDecimals(calculateSpeedKmh(distanceM, durationSec), SPEED_DECIMAL_COUNT);
 }
@@ -32,7 +40,9 @@ export function findTotalsError(totals) {
 }
 
 /** Returns the `run` and the single `segment` of a run that was not recorded. */
-export function buildPastRun({ startedAtMs, durationSec, distanceM, inclinePct, weightKg }) {
+export function buildPastRun(entry) {
+  const { startedAtMs, durationSec, inclinePct, weightKg } = entry;
+  const distanceM = resolveEnteredDistanceM(entry.distanceM);
   const speedKmh = calculateMeanSpeedKmh({ distanceM, durationSec });
   const segment = { startSec: 0, endSec: durationSec, speedKmh, inclinePct };
   const run = {
@@ -50,7 +60,8 @@ export function buildPastRun({ startedAtMs, durationSec, distanceM, inclinePct, 
 }
 
 /** The segments stay as entered, so a second correction does not compound the first. */
-export function correctRunDistance(run, segments, distanceM) {
+export function correctRunDistance(run, segments, enteredM) {
+  const distanceM = resolveEnteredDistanceM(enteredM);
   const distanceScale = getDistanceScale({ distanceM }, segments);
   return {
     durationSec: run.durationSec,

@@ -5,6 +5,7 @@ import {
   findTotalsError,
   truncateRun,
 } from '@/domain/history/runEdits';
+import { METRES_PER_MILE } from '@/domain/units';
 
 const RUN = {
   endedAt: '2027-03-15T07:30:00.000Z',
@@ -43,6 +44,17 @@ describe('correctRunDistance', () => {
     const { kcal } = correctRunDistance(RUN, SEGMENTS, 3950);
 
     expect(kcal).toBeCloseTo(313.25);
+  });
+
+  it.each([
+    [13.1, 21097],
+    [26.2, 42195],
+    [26.19, 42148.72],
+    [3.1, 4988.97],
+  ])('stores %d mi as %d m', (distanceMi, expectedM) => {
+    const { distanceM } = correctRunDistance(RUN, SEGMENTS, distanceMi * METRES_PER_MILE);
+
+    expect(distanceM).toBeCloseTo(expectedM);
   });
 });
 

@@ -1,3 +1,4 @@
+import { METRES_PER_MILE } from '@/domain/units';
 import { addPastRun } from '@test/helpers/addPastRun';
 import { getGoalStatus } from '@test/helpers/goalScenarios';
 import { HALF_MARATHON_GOAL, WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
@@ -10,6 +11,7 @@ describe('sub-2:00 half marathon goal', () => {
   it.each([
     ['achieved', 'the distance in 1:59:59', GOAL_RUN],
     ['achieved', 'the distance within a longer run', { distanceM: 24000, durationSec: 7800 }],
+    ['achieved', 'a run entered as 13.1 mi', { ...GOAL_RUN, distanceM: 13.1 * METRES_PER_MILE }],
     ['active', 'the distance in 2:00:00', { ...GOAL_RUN, durationSec: 7200 }],
     ['active', 'a run 1 m short', { ...GOAL_RUN, distanceM: 21096 }],
     ['active', 'a run before startDate', { ...GOAL_RUN, startedAt: '2027-03-14T09:00' }],
