@@ -82,15 +82,6 @@ export async function finishRecording(connection, recording) {
   ]);
 }
 
-/** Returns false when the run's row had already been deleted. */
-export async function deleteRecording(connection, recording) {
-  const { changes } = await connection.runAsync(
-    "DELETE FROM Run WHERE id = ? AND state != 'finished'",
-    [recording.id],
-  );
-  return changes > 0;
-}
-
 /** Returns the unfinished run as of its last write, or null. It reads one row. */
 export async function selectRecording(connection) {
   const row = await connection.getFirstAsync(

@@ -17,8 +17,7 @@ export async function eraseResidualData({ platform, database }) {
 
 /** Rejects only when the data is unchanged. An unfinished run then continues. */
 export async function deleteAllData(context, { recorder }) {
-  await context.database.writeWithoutForeignKeys(deleteAllRows);
-  await recorder.discardRun().catch(context.platform.logger.logError);
+  await recorder.closeRunAfter(() => context.database.writeWithoutForeignKeys(deleteAllRows));
   await eraseResidualData(context);
   context.announceChange();
 }

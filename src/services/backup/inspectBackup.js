@@ -1,13 +1,11 @@
 import { assertBackupSize } from '@/domain/backup';
-import { getTotals } from '@/domain/recording/recording';
-import { isRunTooShort } from '@/domain/runLimits';
-import { propagateRunChange } from '@/services/propagateRunChange';
+import { endRecording } from '@/services/recorder/endRecording';
 import { assertIntegrity, assertOnboardingRows, assertTables } from '@/storage/backup/backupChecks';
 import { assertBackupHeader, HEADER_SIZE_BYTES } from '@/storage/backup/backupHeader';
 import { selectDataSummary } from '@/storage/backup/selectDataSummary';
 import { selectTables } from '@/storage/backup/selectTables';
 import { createDatabase } from '@/storage/database';
-import { deleteRecording, finishRecording, selectRecording } from '@/storage/recordingRepository';
+import { selectRecording } from '@/storage/recordingRepository';
 import { countRunsAfter } from '@/storage/runStatisticsRepository';
 
 /**
@@ -20,11 +18,7 @@ import { countRunsAfter } from '@/storage/runStatisticsRepository';
 /** A run cannot be resumed from a backup, so it ends at its last save, as an abandoned run does. */
 async function finaliseUnfinishedRun(transaction) {
   const recording = await selectRecording(transaction);
-  if (!recording) return;
-  if (isRunTooShort(getTotals(recording))) await deleteRecording(transaction, recording);
-  else await finishRecording(transaction, recording);
-  const { id: runId, localDate } = recording;
-  await propagateRunChange(transaction, { runId, localDate, today: localDate });
+  if (recording) await endRecording(transaction, { recording, today: recording.localDate });
 }
 
 async function createPrivateCopy(files, pickedFile) {

@@ -64,8 +64,9 @@ export function createRecorder(context) {
     await mutex.runExclusive(saver.saveRunIfDue);
   }
 
+  // Saving a paused run would postpone its finalisation, and lengthen the gap that it can count.
   async function handleAppStateChange(isActive) {
-    if (!isActive && canContinue()) await applyCommand((recording) => recording);
+    if (!isActive && isRunning() && canContinue()) await applyCommand((recording) => recording);
   }
 
   /** Resolves once any save that it started is complete. Needs no earlier recoverRun. */
@@ -98,8 +99,10 @@ export function createRecorder(context) {
     return lifecycle.finishRun(getAdvancedRecording());
   }
 
-  async function discardRun() {
-    if (getRecording()) await lifecycle.discardRun(getRecording());
+  /** Calls deleteRows, which must delete the run's rows, and ends the run before any other save. */
+  async function closeRunAfter(deleteRows) {
+    await deleteRows();
+    await lifecycle.closeRun();
   }
 
   /** Leaves a running treadmill run as a kill would. For when the user swipes the app away. */
@@ -119,7 +122,7 @@ export function createRecorder(context) {
     recoverRun: () => mutex.runExclusive(recoverRun),
     startRun: (options) => mutex.runExclusive(() => lifecycle.startRun(options)),
     finishRun: () => mutex.runExclusive(finishRun),
-    discardRun: () => mutex.runExclusive(discardRun),
+    closeRunAfter: (deleteRows) => mutex.runExclusive(() => closeRunAfter(deleteRows)),
     changeSettings: (changes) =>
       applyCommand((recording) => changeTreadmillSettings(recording, changes)),
     skipStep: () => applyCommand(skipCurrentStep),

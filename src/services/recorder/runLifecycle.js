@@ -1,11 +1,11 @@
-import { getTotals, pauseRecording, startRecording } from '@/domain/recording/recording';
-import { isRunTooShort } from '@/domain/runLimits';
+import { pauseRecording, startRecording } from '@/domain/recording/recording';
 import { roundStepSpeeds } from '@/domain/workoutSteps';
 import { claimWorkout } from '@/services/plan/claimWorkout';
-import { propagateRunChange } from '@/services/propagateRunChange';
 import { i18n } from '@/shared/i18n/i18n';
 import { selectProfile } from '@/storage/profileRepository';
-import { deleteRecording, finishRecording, insertRecording } from '@/storage/recordingRepository';
+import { insertRecording } from '@/storage/recordingRepository';
+
+import { endRecording } from './endRecording';
 
 /**
  * @typedef {object} StartOptions
@@ -32,10 +32,6 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
     const nowMs = clock.getTimeMs();
     const recording = startRecording({ mode, weightKg, workout, settings, nowMs });
     return { ...recording, id: await insertRecording(transaction, recording, claimed?.id) };
-  }
-
-  function propagateChange(transaction, { id, localDate }) {
-    return propagateRunChange(transaction, { runId: id, localDate, today: getToday() });
   }
 
   /** Makes `recording`, which the database already holds, the current one. */
@@ -72,24 +68,15 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
     }
   }
 
-  async function discardRun(recording) {
-    await commitChange(async (transaction) => {
-      const wasDeleted = await deleteRecording(transaction, recording);
-      if (wasDeleted) await propagateChange(transaction, recording);
-    });
-    await closeRun();
-  }
-
   async function commitFinish(recording) {
-    if (isRunTooShort(getTotals(recording))) {
-      await discardRun(recording);
+    const isKept = await commitChange((transaction) =>
+      endRecording(transaction, { recording, today: getToday() }),
+    );
+    if (!isKept) {
+      await closeRun();
       showToast(i18n.t('recorder.tooShort'));
       return { status: 'tooShort' };
     }
-    await commitChange(async (transaction) => {
-      await finishRecording(transaction, recording);
-      await propagateChange(transaction, recording);
-    });
     await closeRun(recording.id);
     return { status: 'saved', runId: recording.id };
   }
@@ -110,5 +97,5 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
     }
   }
 
-  return { startRun, finishRun, discardRun, openRun, closeRun };
+  return { startRun, finishRun, openRun, closeRun };
 }

@@ -110,6 +110,12 @@ describe('deleteAllData during an outdoor run', () => {
     expect(app.platform.notifications.getVisible()).toBeNull();
   });
 
+  it('reports no failure for a save that overlaps the deletion', async () => {
+    await Promise.all([app.services.backup.deleteAllData(), app.services.recorder.pauseRun()]);
+
+    expect(app.platform.logger.loggedErrors).toEqual([]);
+  });
+
   it('keeps the run active when the deletion fails', async () => {
     app.platform.database.setWriteFailure(true);
 

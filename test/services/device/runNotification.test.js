@@ -107,13 +107,23 @@ describe('notification updates', () => {
 
   it.each([
     ['finish', ({ services }) => services.recorder.finishRun()],
-    ['discard', ({ services }) => services.recorder.discardRun()],
     ['delete-all', ({ services }) => services.backup.deleteAllData()],
     ['a launch that leaves no run', (app) => relaunchServices(app, { downtimeSec: 7 * 3600 })],
   ])('is cleared on %s', async (_title, endRun) => {
     const app = await launchWithTreadmillRun();
 
     await endRun(app);
+    await flushListeners();
+
+    expect(app.platform.notifications.getVisible()).toBeNull();
+  });
+
+  it('is cleared when a run is discarded as too short', async () => {
+    const app = await launchOnboardedServices();
+    await startTreadmillRun(app);
+    await advanceClock(app, 30);
+
+    await app.services.recorder.finishRun();
     await flushListeners();
 
     expect(app.platform.notifications.getVisible()).toBeNull();

@@ -102,6 +102,19 @@ describe('a run whose last write is over 6 h old', () => {
     ]);
   });
 
+  it('is finalised although the app was opened in between without resuming it', async () => {
+    const killedApp = await launchWithRunAt365Sec();
+    const { platform } = await relaunchServices(killedApp, { downtimeSec: 4 * 3600 });
+    await platform.appState.setActive(false);
+    await platform.clock.advance(3 * 3600_000);
+
+    await platform.appState.setActive(true);
+
+    expect(platform.database.queryRows(RUNS_SQL)).toMatchObject([
+      { state: 'finished', durationSec: 360 },
+    ]);
+  });
+
   it('is discarded when it is too short', async () => {
     const killedApp = await launchOnboardedServices();
     await startTreadmillRun(killedApp);

@@ -151,27 +151,3 @@ describe('finishRun', () => {
     expect(nonAtomicStatements).toEqual([]);
   });
 });
-
-describe('discardRun', () => {
-  it('ends a run whose row has already been deleted', async () => {
-    const app = await launchOnboardedServices();
-    await startTreadmillRun(app);
-    app.platform.database.queryRows('DELETE FROM Run');
-
-    await app.services.recorder.discardRun();
-
-    expect(getLiveRun(app)).toBeNull();
-  });
-
-  it('deletes the run with its segments', async () => {
-    const app = await launchOnboardedServices();
-    await startTreadmillRun(app);
-    await app.platform.clock.advance(120_000);
-
-    await app.services.recorder.discardRun();
-
-    expect(getLiveRun(app)).toBeNull();
-    expect(app.platform.database.queryRows('SELECT id FROM Run')).toEqual([]);
-    expect(app.platform.database.queryRows(SEGMENTS_SQL)).toEqual([]);
-  });
-});
