@@ -18,6 +18,11 @@ export function toLocalDate(instant) {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Returns the UTC text in which an instant is stored. Accepts what toLocalDate does. */
+export function toIsoTimestamp(instant) {
+  return new Date(instant).toISOString();
+}
+
 /** Returns the Date at which localDate begins in the current time zone. */
 export function parseLocalDate(localDate) {
   return parseISO(localDate);
@@ -42,6 +47,10 @@ export function getDayIndex(localDate) {
 
 export function getWeekStart(localDate) {
   return addLocalDays(localDate, -getDayIndex(localDate));
+}
+
+export function listWeekDates(weekStart) {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => addLocalDays(weekStart, dayIndex));
 }
 
 /** Returns the inclusive Monday-to-Sunday range that contains localDate. */

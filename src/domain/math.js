@@ -1,3 +1,5 @@
+const SIGNIFICANT_DECIMAL_COUNT = 6;
+
 export function clamp(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
@@ -5,6 +7,11 @@ export function clamp(value, min, max) {
 export function roundToDecimals(value, decimalCount) {
   const factor = 10 ** decimalCount;
   return Math.round(value * factor) / factor;
+}
+
+/** Math.ceil without floating-point error, which would round 120.00000001 up to 121. */
+export function roundUp(value) {
+  return Math.ceil(roundToDecimals(value, SIGNIFICANT_DECIMAL_COUNT));
 }
 
 export function sumBy(items, getValue) {

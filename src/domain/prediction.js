@@ -26,11 +26,3 @@ export function compareEfforts(first, second) {
   const { fiveK } = RACE_DISTANCES_M;
   return predictRaceTime(first, fiveK) - predictRaceTime(second, fiveK);
 }
-
-/** Returns the effort that predicts the fastest race, or null when `efforts` is empty. */
-export function findStrongestEffort(efforts) {
-  if (efforts.length === 0) return null;
-  return efforts.reduce((strongest, effort) =>
-    compareEfforts(effort, strongest) < 0 ? effort : strongest,
-  );
-}

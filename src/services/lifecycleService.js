@@ -14,7 +14,7 @@ export function createLifecycleService(context, { plan, recorder, backup }) {
 
   async function refreshCalendar() {
     scheduleMidnightRefresh();
-    // A full disk must not lock the user out of their data; the next refresh retries.
+    // A full disk must not fail the launch; the next refresh retries.
     await plan.closeElapsedWeeks().catch(logger.logError);
     context.announceChange();
   }

@@ -1,3 +1,4 @@
+import { toIsoTimestamp } from '@/domain/calendar';
 import { replaceCurrentGoal } from '@/storage/goalRepository';
 import {
   insertProfile,
@@ -13,11 +14,9 @@ import { createFirstWeek } from './plan/createFirstWeek';
 import { restartVolume } from './plan/rebuildWeek';
 
 export function createProfileService({ platform, database, commitChange, getToday }) {
-  const getIsoTime = () => new Date(platform.clock.getTimeMs()).toISOString();
-
   /** Does nothing once a profile exists: a second tap can arrive before Home has opened. */
   function completeOnboarding({ units, body, fitness, goal }) {
-    const createdAt = getIsoTime();
+    const createdAt = toIsoTimestamp(platform.clock.getTimeMs());
     const today = getToday();
     return commitChange(async (transaction) => {
       if (await selectProfile(transaction)) return;
@@ -49,7 +48,8 @@ export function createProfileService({ platform, database, commitChange, getToda
 
   function updateFitness({ fitness, restartsVolume }) {
     return commitChange(async (transaction) => {
-      await upsertBaseline(transaction, { ...fitness, recordedAt: getIsoTime() });
+      const recordedAt = toIsoTimestamp(platform.clock.getTimeMs());
+      await upsertBaseline(transaction, { ...fitness, recordedAt });
       if (restartsVolume) await restartVolume(transaction, getToday());
     });
   }

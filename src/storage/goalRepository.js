@@ -1,5 +1,9 @@
 import { insertRow, updateRow } from './rowStatements';
 
+export function selectGoal(connection, goalId) {
+  return connection.getFirstAsync('SELECT * FROM Goal WHERE id = ?', [goalId]);
+}
+
 /** Returns the active or achieved goal, or null before onboarding. */
 export function selectCurrentGoal(connection) {
   return connection.getFirstAsync("SELECT * FROM Goal WHERE status != 'replaced'");

@@ -1,5 +1,6 @@
 import { getWeekRange } from '@/domain/calendar';
 
+import { selectGoal } from './goalRepository';
 import { selectWorkoutsInRange } from './plannedWorkoutRepository';
 import { insertRow, updateRow } from './rowStatements';
 
@@ -21,7 +22,7 @@ async function selectOneWeek(connection, clauseSql, parameters) {
   return {
     ...columns,
     runDays: JSON.parse(runDaysJson),
-    goal: await connection.getFirstAsync('SELECT * FROM Goal WHERE id = ?', [row.goalId]),
+    goal: await selectGoal(connection, row.goalId),
     workouts: await selectWorkoutsInRange(connection, getWeekRange(row.weekStart)),
   };
 }

@@ -1,4 +1,4 @@
-import { insertRow, updateRow } from './rowStatements';
+import { insertRow, updateRow, upsertRow } from './rowStatements';
 
 const PROFILE_ID = 1;
 
@@ -39,11 +39,13 @@ export function selectBaseline(connection) {
   );
 }
 
-export async function upsertBaseline(connection, baseline) {
+export function upsertBaseline(connection, baseline) {
   const { longestRunMin, runsPerWeek, recent5kSec, recordedAt } = baseline;
-  await connection.runAsync(
-    `INSERT OR REPLACE INTO FitnessBaseline (id, longestRunMin, runsPerWeek, recent5kSec, recordedAt)
-     VALUES (?, ?, ?, ?, ?)`,
-    [PROFILE_ID, longestRunMin, runsPerWeek, recent5kSec, recordedAt],
-  );
+  return upsertRow(connection, 'FitnessBaseline', {
+    id: PROFILE_ID,
+    longestRunMin,
+    runsPerWeek,
+    recent5kSec,
+    recordedAt,
+  });
 }

@@ -1,20 +1,17 @@
+import { toIsoTimestamp } from '@/domain/calendar';
 import { NO_PENDING_ROWS } from '@/domain/recording/pendingRows';
-import { getFinalTotals, getRowsToSave, getTotals } from '@/domain/recording/recording';
+import { getFinalTotals, getRowsToSave, getLiveTotals } from '@/domain/recording/recording';
 
-import { insertRow, updateRow } from './rowStatements';
-
-function toIsoText(timestampMs) {
-  return new Date(timestampMs).toISOString();
-}
+import { insertRow, updateRow, upsertRow } from './rowStatements';
 
 function toProgressColumns(recording) {
   const { timer, segment, track, interruption } = recording;
   // The steps never change, so they are written once, to stepsJson.
   const guidance = recording.guidance && { ...recording.guidance, steps: undefined };
   return {
-    ...getTotals(recording),
+    ...getLiveTotals(recording),
     state: timer.isPaused ? 'paused' : 'active',
-    savedAt: toIsoText(timer.updatedAtMs),
+    savedAt: toIsoTimestamp(timer.updatedAtMs),
     checkpointJson: JSON.stringify({ timer, guidance, segment, track, interruption }),
   };
 }
@@ -30,10 +27,7 @@ async function upsertRunDetails(connection, recording) {
     );
   }
   for (const { stepIndex, startSec, endSec } of steps) {
-    await connection.runAsync(
-      'INSERT OR REPLACE INTO RunStep (runId, stepIndex, startSec, endSec) VALUES (?, ?, ?, ?)',
-      [recording.id, stepIndex, startSec, endSec],
-    );
+    await upsertRow(connection, 'RunStep', { runId: recording.id, stepIndex, startSec, endSec });
   }
   for (const point of trackPoints) {
     const { monotonicMs, lat, lon, accuracyM, elapsedMs, distanceM, polylineIndex } = point;
@@ -50,7 +44,7 @@ export async function insertRecording(connection, recording, plannedWorkoutId) {
   const { mode, localDate, weightKg, workoutType, guidance, timer } = recording;
   const id = await insertRow(connection, 'Run', {
     mode,
-    startedAt: toIsoText(timer.span.startMs),
+    startedAt: toIsoTimestamp(timer.span.startMs),
     localDate,
     weightKg,
     plannedWorkoutId,
@@ -72,8 +66,8 @@ export async function finishRecording(connection, recording) {
   await updateRow(connection, 'Run', recording.id, {
     ...getFinalTotals(recording),
     state: 'finished',
-    savedAt: toIsoText(recording.timer.updatedAtMs),
-    endedAt: toIsoText(recording.timer.span.endMs),
+    savedAt: toIsoTimestamp(recording.timer.updatedAtMs),
+    endedAt: toIsoTimestamp(recording.timer.span.endMs),
     checkpointJson: null,
   });
   await upsertRunDetails(connection, recording);

@@ -1,18 +1,21 @@
 import { roundToDecimals } from '@/domain/math';
 
+import { upsertRow } from './rowStatements';
+
 // About 0.1 m.
 const COORDINATE_DECIMAL_COUNT = 6;
 
-export async function upsertTrackSummary(connection, runId, { route, timeline }) {
+export function upsertTrackSummary(connection, runId, { route, timeline }) {
   const routeTuples = route.map(({ lat, lon, polylineIndex }) => [
     roundToDecimals(lat, COORDINATE_DECIMAL_COUNT),
     roundToDecimals(lon, COORDINATE_DECIMAL_COUNT),
     polylineIndex,
   ]);
-  await connection.runAsync(
-    'INSERT OR REPLACE INTO TrackSummary (runId, routeJson, timelineJson) VALUES (?, ?, ?)',
-    [runId, JSON.stringify(routeTuples), JSON.stringify(timeline)],
-  );
+  return upsertRow(connection, 'TrackSummary', {
+    runId,
+    routeJson: JSON.stringify(routeTuples),
+    timelineJson: JSON.stringify(timeline),
+  });
 }
 
 /** Returns `{ route, timeline }` of a finished outdoor run. */

@@ -1,9 +1,8 @@
+import { upsertRow } from './rowStatements';
+
 /** A second weigh-in on the same localDate replaces the first. */
-export async function upsertWeighIn(connection, { localDate, weightKg }) {
-  await connection.runAsync('INSERT OR REPLACE INTO WeighIn (localDate, weightKg) VALUES (?, ?)', [
-    localDate,
-    weightKg,
-  ]);
+export function upsertWeighIn(connection, { localDate, weightKg }) {
+  return upsertRow(connection, 'WeighIn', { localDate, weightKg });
 }
 
 export async function deleteWeighIn(connection, localDate) {

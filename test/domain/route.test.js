@@ -21,7 +21,7 @@ describe('projectRoute', () => {
     expect(point).toMatchObject({ x: expect.closeTo(400, 1), y: expect.closeTo(-300, 1) });
   });
 
-  it('takes the short way across the antimeridian', () => {
+  it('wraps the longitude at the antimeridian', () => {
     const route = [
       { lat: 0, lon: 179.9995 },
       { lat: 0, lon: -179.9995 },
@@ -88,7 +88,7 @@ describe('extendRoute', () => {
     expect(extendRoute(points.slice(0, -1), points.slice(-1))).toEqual(points);
   });
 
-  it('frees at least 500 points when the route exceeds 1,000', () => {
+  it('reduces a route of over 1,000 points to at most 500', () => {
     const points = generateWindingRoute(1001);
 
     const route = extendRoute(points.slice(0, -1), points.slice(-1));

@@ -70,7 +70,7 @@ export function simulateSeason({ adherences, startDate, ...options }) {
 }
 
 /** Returns `[day, type, targetDistanceM]` for each workout of `week`. */
-export function summarizeWorkouts(week) {
+export function summariseWorkouts(week) {
   return week.workouts.map(({ day, type, targetDistanceM }) => [day, type, targetDistanceM]);
 }
 

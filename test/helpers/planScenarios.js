@@ -29,3 +29,8 @@ export async function findWorkout({ services }, type) {
   const { workouts } = await services.plan.getCurrentWeek();
   return workouts.find((workout) => workout.type === type);
 }
+
+export function restartTwentyKmPlan({ services }) {
+  const fitness = { ...TWENTY_KM_FITNESS, recent5kSec: null };
+  return services.profile.updateFitness({ fitness, restartsVolume: true });
+}

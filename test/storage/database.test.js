@@ -127,7 +127,7 @@ describe('foreign keys', () => {
   it.each([
     ['committed', insertWeighIn],
     ['rolled back', insertWeighInAndThrow],
-  ])('enforces them again after writeWithoutForeignKeys has %s', async (_, work) => {
+  ])('enforces them again after writeWithoutForeignKeys has %s', async (_description, work) => {
     await Promise.allSettled([database.writeWithoutForeignKeys(work)]);
 
     await expect(database.write(insertOrphanStep)).rejects.toThrow('FOREIGN KEY');

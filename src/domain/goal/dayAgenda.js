@@ -11,7 +11,7 @@ function getRaceDayAgenda(goal, todayRuns) {
 
 /**
  * Returns `{ kind: 'workout', workout }`, `{ kind: 'race' }` or `{ kind: 'none' }` for the rest of
- * the week. A skipped workout comes last, and never in race week, when rest matters more.
+ * the week. A skipped workout comes last, and never in race week, so that the runner rests.
  */
 function findNextEvent({ goal, plannedWorkouts, today }) {
   const upcomingWorkout = plannedWorkouts.find(({ localDate }) => localDate > today);

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '@/domain/math';
+import { roundUp } from '@/domain/math';
 import { calculateDurationSec, calculateSpeedKmh, getDisplaySpeedLimits } from '@/domain/speed';
 import {
   fromDisplayDistance,
@@ -11,14 +11,8 @@ import {
 export const CUSTOM_DISTANCE_LIMITS = { min: 0.1, max: 100 };
 
 const TREADMILL_STEPS_PER_UNIT = 10;
-// Removes floating-point error, which would otherwise round an exact 12.0 up to 12.1.
-const SIGNIFICANT_DECIMAL_COUNT = 6;
 const SPLIT_INTERVALS = [1, 2, 5, 10];
 const MAX_SPLIT_COUNT = 10;
-
-function roundUp(value) {
-  return Math.ceil(roundToDecimals(value, SIGNIFICANT_DECIMAL_COUNT));
-}
 
 /** Returns the shortest and longest whole seconds in which a treadmill covers distanceM. */
 export function getGoalTimeLimitsSec(distanceM, units) {

@@ -1,10 +1,5 @@
 import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
-import {
-  compareEfforts,
-  findStrongestEffort,
-  getPredictionRange,
-  predictRaceTime,
-} from '@/domain/prediction';
+import { compareEfforts, getPredictionRange, predictRaceTime } from '@/domain/prediction';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 
 const HISTORY_WEEK_COUNT = 26;
@@ -16,13 +11,13 @@ function toRunEffort({ id, localDate, workoutType, distanceM, durationSec }) {
 
 /**
  * Returns `{ halfSec, fullSec, source }` in whole seconds, or null without an effort. `source` is
- * the strongest effort, and its kind is 'run', 'test' or, for recent5kSec, 'entered'.
+ * the effort with the fastest prediction. Its kind is 'run', 'test' or 'entered' (recent5kSec).
  */
 export function buildPrediction(qualifyingRuns, recent5kSec) {
   const enteredEfforts = recent5kSec
     ? [{ kind: 'entered', distanceM: RACE_DISTANCES_M.fiveK, durationSec: recent5kSec }]
     : [];
-  const source = findStrongestEffort([...qualifyingRuns.map(toRunEffort), ...enteredEfforts]);
+  const [source] = [...qualifyingRuns.map(toRunEffort), ...enteredEfforts].sort(compareEfforts);
   if (!source) return null;
   return {
     halfSec: Math.round(predictRaceTime(source, RACE_DISTANCES_M.half)),
@@ -31,7 +26,7 @@ export function buildPrediction(qualifyingRuns, recent5kSec) {
   };
 }
 
-function listWeeklyDates(today) {
+function listSampleDates(today) {
   return Array.from({ length: HISTORY_WEEK_COUNT + 1 }, (_, weekIndex) =>
     addLocalDays(today, (weekIndex - HISTORY_WEEK_COUNT) * DAYS_PER_WEEK),
   );
@@ -39,7 +34,7 @@ function listWeeklyDates(today) {
 
 /** Returns the date range of the runs that buildPredictionHistory needs. */
 export function getPredictionHistoryRange(today) {
-  const [firstDate] = listWeeklyDates(today);
+  const [firstDate] = listSampleDates(today);
   return { fromDate: getPredictionRange(firstDate).fromDate, toDate: today };
 }
 
@@ -48,18 +43,16 @@ export function getPredictionHistoryRange(today) {
  * on onboardingDate and on each date whose run set the prediction.
  */
 export function buildPredictionHistory({ qualifyingRuns, recent5kSec, onboardingDate, today }) {
-  const weeklyDates = listWeeklyDates(today);
-  const fixedDates = [onboardingDate, ...weeklyDates];
+  const sampleDates = listSampleDates(today);
+  const fixedDates = [onboardingDate, ...sampleDates];
   const runDates = qualifyingRuns.map((run) => run.localDate);
   // Sorted once, so that each date needs only the first run inside its range.
-  const runsByStrength = [...qualifyingRuns].sort(compareEfforts);
+  const sortedRuns = [...qualifyingRuns].sort(compareEfforts);
 
   function buildPoints(localDate) {
     const { fromDate, toDate } = getPredictionRange(localDate);
-    const strongestRun = runsByStrength.find(
-      (run) => run.localDate >= fromDate && run.localDate <= toDate,
-    );
-    const runs = strongestRun ? [strongestRun] : [];
+    const bestRun = sortedRuns.find((run) => run.localDate >= fromDate && run.localDate <= toDate);
+    const runs = bestRun ? [bestRun] : [];
     const prediction = buildPrediction(runs, localDate >= onboardingDate ? recent5kSec : null);
     if (!prediction) return [];
     const { halfSec, fullSec, source } = prediction;
@@ -68,7 +61,7 @@ export function buildPredictionHistory({ qualifyingRuns, recent5kSec, onboarding
   }
 
   return [...new Set([...fixedDates, ...runDates])]
-    .filter((localDate) => localDate >= weeklyDates[0] && localDate <= today)
+    .filter((localDate) => localDate >= sampleDates[0] && localDate <= today)
     .sort()
     .flatMap(buildPoints);
 }

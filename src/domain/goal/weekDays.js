@@ -1,4 +1,4 @@
-import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
+import { listWeekDates } from '@/domain/calendar';
 import { sumBy } from '@/domain/math';
 
 import { isRaceDay } from './raceGoal';
@@ -23,8 +23,7 @@ function summariseDay({ workouts, runs, isPast }) {
  * null for a free run, and a 'rest' day has neither.
  */
 export function summariseWeekDays({ goal, week, weekRuns, today }) {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
-    const localDate = addLocalDays(week.weekStart, dayIndex);
+  return listWeekDates(week.weekStart).map((localDate) => {
     if (isRaceDay(goal, localDate)) {
       return { localDate, state: 'race', distanceM: goal.raceDistanceM };
     }

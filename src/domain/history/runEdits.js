@@ -2,7 +2,7 @@
 
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { toLocalDate } from '@/domain/calendar';
+import { toIsoTimestamp, toLocalDate } from '@/domain/calendar';
 import { roundToDecimals } from '@/domain/math';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { isRunTooShort, MIN_RUN_DISTANCE_M, MIN_RUN_DURATION_SEC } from '@/domain/runLimits';
@@ -49,8 +49,8 @@ export function buildPastRun(entry) {
     mode: 'treadmill',
     state: 'finished',
     localDate: toLocalDate(startedAtMs),
-    startedAt: new Date(startedAtMs).toISOString(),
-    endedAt: addSeconds(startedAtMs, durationSec).toISOString(),
+    startedAt: toIsoTimestamp(startedAtMs),
+    endedAt: toIsoTimestamp(addSeconds(startedAtMs, durationSec)),
     durationSec,
     distanceM,
     kcal: sumSegmentCalories([segment], { weightKg }),
@@ -84,7 +84,7 @@ export function truncateRun(run, segments, durationSec) {
     .filter((segment) => segment.startSec < durationSec)
     .map((segment) => ({ ...segment, endSec: Math.min(segment.endSec, durationSec) }));
   return {
-    endedAt: addSeconds(run.endedAt, durationSec - run.durationSec).toISOString(),
+    endedAt: toIsoTimestamp(addSeconds(run.endedAt, durationSec - run.durationSec)),
     durationSec,
     distanceM: sumSegmentDistanceM(keptSegments) * distanceScale,
     kcal: sumSegmentCalories(keptSegments, { weightKg: run.weightKg, distanceScale }),

@@ -1,4 +1,4 @@
-import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
+import { listWeekDates } from '@/domain/calendar';
 
 import { getRaceDay } from './racePhase';
 import { isWorkoutOpen } from './workoutState';
@@ -41,11 +41,12 @@ export function omitReplacedWorkouts(newWorkouts, lockedWorkouts) {
  */
 export function listMoveTargets(week, workout, today) {
   if (!isWorkoutOpen(workout)) return [];
-  return Array.from({ length: DAYS_PER_WEEK }, (_, day) => ({
+  const weekDays = listWeekDates(week.weekStart).map((localDate, day) => ({
     day,
-    localDate: addLocalDays(week.weekStart, day),
+    localDate,
     dayWorkouts: week.workouts.filter((candidate) => candidate.day === day),
-  })).filter(
+  }));
+  return weekDays.filter(
     ({ day, localDate, dayWorkouts }) =>
       day !== workout.day &&
       day !== getRaceDay(week) &&

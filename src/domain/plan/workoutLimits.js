@@ -27,7 +27,7 @@ export function isWithinDuration(workout, maxDurationMin) {
  */
 export function findMaxDistanceM(type, maxDurationMin, ability) {
   const { minDistanceM, maxDistanceM = Infinity } = WORKOUT_LIMITS[type];
-  const calculateReachM = (speedKmh) =>
+  const calculateDistanceAtSpeedM = (speedKmh) =>
     Math.max(
       minDistanceM,
       floorPlanDistance(calculateDistanceM(speedKmh, maxDurationMin * SECONDS_PER_MINUTE)),
@@ -36,8 +36,8 @@ export function findMaxDistanceM(type, maxDurationMin, ability) {
     distanceM <= maxDistanceM &&
     isWithinDuration(buildWorkout(type, distanceM, ability), maxDurationMin);
 
-  const { steps } = buildWorkout(type, calculateReachM(ability.speeds.easyKmh), ability);
-  let distanceM = calculateReachM(Math.min(...steps.map((step) => step.speedKmh)));
+  const { steps } = buildWorkout(type, calculateDistanceAtSpeedM(ability.speeds.easyKmh), ability);
+  let distanceM = calculateDistanceAtSpeedM(Math.min(...steps.map((step) => step.speedKmh)));
   while (isAllowed(distanceM + DISTANCE_INCREMENT_M)) distanceM += DISTANCE_INCREMENT_M;
   return Math.min(distanceM, maxDistanceM);
 }

@@ -9,12 +9,9 @@
  * @property {Object<string, number>} speedKmhByKind The speeds that the runner changed.
  */
 
-import { roundToDecimals } from '@/domain/math';
+import { roundUp } from '@/domain/math';
 
 import { getDistanceAtSec, getSecAtDistance } from './leg';
-
-// Removes floating-point noise, which would otherwise round 120.00000001 s up to 121 s.
-const STEP_END_DECIMAL_COUNT = 6;
 
 export function startGuidance(steps) {
   return { steps, stepIndex: 0, stepStartSec: 0, stepStartDistanceM: 0, speedKmhByKind: {} };
@@ -46,8 +43,7 @@ export function findStepEndSec(guidance, leg) {
   if (!hasCurrentStep(guidance)) return Infinity;
   const step = getStep(guidance);
   if (step.durationSec) return guidance.stepStartSec + Math.ceil(step.durationSec);
-  const exactSec = getSecAtDistance(leg, guidance.stepStartDistanceM + step.distanceM);
-  return Math.ceil(roundToDecimals(exactSec, STEP_END_DECIMAL_COUNT));
+  return roundUp(getSecAtDistance(leg, guidance.stepStartDistanceM + step.distanceM));
 }
 
 export function startNextStep(guidance, leg, startSec) {

@@ -37,7 +37,7 @@ import { calculateSpeedKmh } from '@/domain/speed';
 
 import { findStepEndSec, getStep } from './guidance';
 import { calculateCurrentSpeedKmh, getSignalState } from './outdoorMetrics';
-import { getTotals } from './recording';
+import { getLiveTotals } from './recording';
 import { getElapsedMs } from './runTimer';
 
 function describeMovement({ mode, segment, track, timer }) {
@@ -73,7 +73,7 @@ function describeGuidance(guidance, { durationSec, distanceM, speedKmh }) {
 /** @returns {LiveRun} */
 export function toLiveRun(recording) {
   const { id, mode, workoutType, timer, guidance, interruption, hasFinishFailed } = recording;
-  const figures = { ...getTotals(recording), ...describeMovement(recording) };
+  const metrics = { ...getLiveTotals(recording), ...describeMovement(recording) };
   return {
     id,
     mode,
@@ -81,9 +81,9 @@ export function toLiveRun(recording) {
     workoutType,
     updatedAtMs: timer.updatedAtMs,
     elapsedMs: getElapsedMs(timer),
-    ...figures,
-    averageSpeedKmh: calculateSpeedKmh(figures.distanceM, figures.durationSec),
-    guidance: guidance && describeGuidance(guidance, figures),
+    ...metrics,
+    averageSpeedKmh: calculateSpeedKmh(metrics.distanceM, metrics.durationSec),
+    guidance: guidance && describeGuidance(guidance, metrics),
     interruption,
     hasFinishFailed,
   };

@@ -74,7 +74,7 @@ export function skipCurrentStep(recording) {
 }
 
 /** Returns `{ durationSec, distanceM, kcal }` so far. */
-export function getTotals({ mode, timer, segment, track, weightKg }) {
+export function getLiveTotals({ mode, timer, segment, track, weightKg }) {
   const totals =
     mode === 'treadmill' ? getTreadmillTotals(segment, weightKg) : getOutdoorTotals(track);
   return { durationSec: getElapsedSec(timer), ...totals };
@@ -82,7 +82,7 @@ export function getTotals({ mode, timer, segment, track, weightKg }) {
 
 /** Returns the totals to store if the run ends now. */
 export function getFinalTotals(recording) {
-  const totals = getTotals(recording);
+  const totals = getLiveTotals(recording);
   if (recording.mode === 'treadmill') return totals;
   return { ...totals, kcal: calculateFinalOutdoorKcal(recording) };
 }

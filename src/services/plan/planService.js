@@ -5,7 +5,7 @@ import { closeDueWeeks, findDueWeek } from './closeWeeks';
 import { keepStepSpeeds } from './keepStepSpeeds';
 import { loadTrainingSpeeds } from './loadTrainingSpeeds';
 import { moveWorkout } from './moveWorkout';
-import { keepLastWeekDistance, restartVolume } from './rebuildWeek';
+import { keepLastWeekDistance } from './rebuildWeek';
 import { findWeekToReopen, reopenWeek } from './reopenWeek';
 
 export function createPlanService({ database, commitChange, getToday }) {
@@ -30,7 +30,6 @@ export function createPlanService({ database, commitChange, getToday }) {
         moveWorkout(transaction, { workoutId, day, today: getToday() }),
       ),
     keepLastWeekDistance: () => commitChange(keepLastWeekDistance),
-    restartVolume: () => commitChange((transaction) => restartVolume(transaction, getToday())),
     keepStepSpeeds: (stepSpeeds, workoutType) =>
       commitChange((transaction) => keepStepSpeeds(transaction, { stepSpeeds, workoutType })),
   };

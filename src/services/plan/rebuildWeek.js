@@ -29,8 +29,8 @@ async function buildFromPreviousWeek(transaction, week, { keepsDistance }) {
   return buildNextWeek(inputs, previousWeek, { keepsDistance });
 }
 
-/** Rebuilds the current `week` after a run of the previous week changed, unless it is under way. */
-export async function correctWeek(transaction, week) {
+/** Rebuilds the current `week` from the previous one, unless one of its workouts is done. */
+export async function rebuildAfterRunChange(transaction, week) {
   const isStartingWeek = week.startDay !== null;
   if (isStartingWeek || countDoneWorkouts(week.workouts) > 0) return;
 

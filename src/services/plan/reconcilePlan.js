@@ -2,7 +2,7 @@ import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '@/domain/calendar';
 import { selectWeek } from '@/storage/planWeekRepository';
 
 import { closeDueWeeks } from './closeWeeks';
-import { correctWeek } from './rebuildWeek';
+import { rebuildAfterRunChange } from './rebuildWeek';
 import { updateWeekProgress } from './updateWeekProgress';
 
 /** Updates the plan after a run on localDate was finished, added, edited, deleted or discarded. */
@@ -11,7 +11,7 @@ export async function reconcilePlan(transaction, { localDate, today }) {
   await updateWeekProgress(transaction, weekStart);
 
   const nextWeek = await selectWeek(transaction, addLocalDays(weekStart, DAYS_PER_WEEK));
-  if (nextWeek?.state === 'current') await correctWeek(transaction, nextWeek);
+  if (nextWeek?.state === 'current') await rebuildAfterRunChange(transaction, nextWeek);
 
   await closeDueWeeks(transaction, today);
 }

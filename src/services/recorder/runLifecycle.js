@@ -1,6 +1,6 @@
 import { pauseRecording, startRecording } from '@/domain/recording/recording';
 import { roundStepSpeeds } from '@/domain/workoutSteps';
-import { claimWorkout } from '@/services/plan/claimWorkout';
+import { moveWorkoutToToday } from '@/services/plan/moveWorkout';
 import { i18n } from '@/shared/i18n/i18n';
 import { selectProfile } from '@/storage/profileRepository';
 import { insertRecording } from '@/storage/recordingRepository';
@@ -25,13 +25,14 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
 
   async function insertRun(transaction, { mode, workoutId, isGuided = true, ...settings }) {
     const { weightKg, units } = await selectProfile(transaction);
-    const claimed =
-      workoutId && (await claimWorkout(transaction, { workoutId, today: getToday() }));
-    const workout =
-      claimed && isGuided ? { ...claimed, steps: roundStepSpeeds(claimed.steps, units) } : null;
+    const workout = workoutId
+      ? await moveWorkoutToToday(transaction, { workoutId, today: getToday() })
+      : null;
+    const guidedWorkout =
+      workout && isGuided ? { ...workout, steps: roundStepSpeeds(workout.steps, units) } : null;
     const nowMs = clock.getTimeMs();
-    const recording = startRecording({ mode, weightKg, workout, settings, nowMs });
-    return { ...recording, id: await insertRecording(transaction, recording, claimed?.id) };
+    const recording = startRecording({ mode, weightKg, workout: guidedWorkout, settings, nowMs });
+    return { ...recording, id: await insertRecording(transaction, recording, workout?.id) };
   }
 
   /** Makes `recording`, which the database already holds, the current one. */

@@ -6,7 +6,7 @@ describe('calculateGoalPace', () => {
     ['6.555 mph up to 6.6', 42195, 14400, 'mi', 10.622],
     ['exactly 12 km/h to 12.0', 5000, 1500, 'km', 12],
     ['exactly 6 mph to 6.0', 16093.44, 6000, 'mi', 9.656],
-  ])('rounds %s', (_, distanceM, durationSec, units, expectedSpeedKmh) => {
+  ])('rounds %s', (_description, distanceM, durationSec, units, expectedSpeedKmh) => {
     const { treadmillSpeedKmh } = calculateGoalPace({ distanceM, durationSec }, units);
 
     expect(treadmillSpeedKmh).toBeCloseTo(expectedSpeedKmh, 3);

@@ -38,41 +38,12 @@ describe('findBestEfforts', () => {
   });
 
   it.each([
-    [
-      'lies across two splits',
-      [
-        [180, 500],
-        [420, 1500],
-        [600, 2000],
-      ],
-      240,
-    ],
-    [
-      'starts between samples',
-      [
-        [360, 1000],
-        [480, 1500],
-      ],
-      300,
-    ],
-    [
-      'ends between samples',
-      [
-        [120, 500],
-        [480, 1500],
-      ],
-      300,
-    ],
-    [
-      'follows a standstill',
-      [
-        [60, 0],
-        [360, 1000],
-      ],
-      300,
-    ],
-  ])('finds a fastest kilometre that %s', (_, pairs, expectedSec) => {
-    const [effort] = findBestEfforts(buildTimeline(...pairs));
+    ['lies across two splits', buildTimeline([180, 500], [420, 1500], [600, 2000]), 240],
+    ['starts between samples', buildTimeline([360, 1000], [480, 1500]), 300],
+    ['ends between samples', buildTimeline([120, 500], [480, 1500]), 300],
+    ['follows a standstill', buildTimeline([60, 0], [360, 1000]), 300],
+  ])('finds a fastest kilometre that %s', (_description, timeline, expectedSec) => {
+    const [effort] = findBestEfforts(timeline);
 
     expect(effort).toEqual({ distanceM: 1000, durationSec: expectedSec });
   });

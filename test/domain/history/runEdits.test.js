@@ -24,7 +24,7 @@ describe('findTotalsError', () => {
     [999, 3600, 'tooSlow'],
     [25_000, 3600, null],
     [25_001, 3600, 'tooFast'],
-  ])('judges %d m in %d s as %s', (distanceM, durationSec, expected) => {
+  ])('for %d m in %d s returns %s', (distanceM, durationSec, expected) => {
     expect(findTotalsError({ distanceM, durationSec })).toBe(expected);
   });
 });

@@ -43,34 +43,16 @@ describe('calculateSplits', () => {
 
 describe('findFastestSplit', () => {
   it.each([
-    [
-      'the fastest whole split',
-      [
-        [360, 1000],
-        [660, 2000],
-      ],
-      660,
-    ],
-    [
-      'the first of two splits that tie',
-      [
-        [300, 1000],
-        [660, 2000],
-        [960, 3000],
-      ],
-      300,
-    ],
-    ['no split at an even pace', [[720, 2000]], undefined],
+    ['the fastest whole split', buildTimeline([360, 1000], [660, 2000]), 660],
+    ['the first of two splits that tie', buildTimeline([300, 1000], [660, 2000], [960, 3000]), 300],
+    ['no split at an even pace', buildTimeline([720, 2000]), undefined],
     [
       'no split when only the partial split is faster',
-      [
-        [720, 2000],
-        [740, 2100],
-      ],
+      buildTimeline([720, 2000], [740, 2100]),
       undefined,
     ],
-  ])('returns %s', (_, pairs, expectedEndSec) => {
-    const splits = calculateSplits(buildTimeline(...pairs), 'km');
+  ])('returns %s', (_description, timeline, expectedEndSec) => {
+    const splits = calculateSplits(timeline, 'km');
 
     const fastestSplit = findFastestSplit(splits, 'km');
 

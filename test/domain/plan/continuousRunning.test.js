@@ -8,7 +8,7 @@ describe('calculateNextContinuousRunMin', () => {
     ['holds when fewer than half are done', 4, ['done', 'missed', 'missed'], 0, 4],
     ['stops at 120', 100, ['done'], 0, 120],
     ['rises to an edited longestRunMin', 4, ['missed'], 30, 30],
-  ])('%s', (_, continuousRunMin, states, longestRunMin, expectedMin) => {
+  ])('%s', (_description, continuousRunMin, states, longestRunMin, expectedMin) => {
     const previousWeek = { continuousRunMin, workouts: states.map((state) => ({ state })) };
 
     expect(calculateNextContinuousRunMin(previousWeek, { longestRunMin })).toBe(expectedMin);

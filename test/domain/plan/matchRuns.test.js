@@ -20,7 +20,7 @@ describe('matchRuns', () => {
     [3500, true],
     [3499.6, true],
     [3499, false],
-  ])('decides whether %d m completes a 5 km workout', (distanceM, expected) => {
+  ])('with a run of %d m marks a 5 km workout as done: %s', (distanceM, expected) => {
     const { runIdByWorkoutId } = matchRuns([buildRun({ distanceM })], [EASY_WORKOUT]);
 
     expect(runIdByWorkoutId.has(EASY_WORKOUT.id)).toBe(expected);

@@ -4,7 +4,7 @@ import {
   buildPlanInputs,
   listWorkoutValues,
   simulateSeason,
-  summarizeWorkouts,
+  summariseWorkouts,
 } from '@test/helpers/planBuilders';
 
 const SUNDAY_OF_WEEK_4 = '2027-04-11';
@@ -40,7 +40,7 @@ describe('the weeks around a race', () => {
       [40, 30, 22, 12, 20],
     ],
     ['a half-run week before the taper', { adherences: [0.5, 1, 1, 1, 1] }, [40, 30, 22, 12, 20]],
-  ])('have the expected kilometres for %s', (_, options, expectedKm) => {
+  ])('have the expected kilometres for %s', (_description, options, expectedKm) => {
     const weeks = simulateRaceSeason(options);
 
     expect(weeks.map((week) => week.plannedDistanceM / 1000)).toEqual(expectedKm);
@@ -66,7 +66,7 @@ describe('the week before race week', () => {
     ['Monday', '2027-04-05', ['easy', 'easy', 'easy', 'easy']],
     ['Thursday', '2027-04-08', ['easy', 'easy', 'easy', 'easy']],
     ['Friday', '2027-04-09', ['easy', 'interval', 'easy', 'long']],
-  ])('of a race on %s, %s, has the workouts %j', (_, targetDate, expectedTypes) => {
+  ])('of a race on %s, %s, has the workouts %j', (_description, targetDate, expectedTypes) => {
     const week = simulateRaceSeason({ targetDate })[RACE_WEEK_INDEX - 1];
 
     expect(listWorkoutValues(week, 'type')).toEqual(expectedTypes);
@@ -80,21 +80,20 @@ describe('the week before race week', () => {
 });
 
 describe('race week', () => {
-  it('has only easy runs, the shortest last, and rests the day before the race', () => {
+  it.each([
+    ['has only easy runs', 'type', ['easy', 'easy', 'easy', 'easy']],
+    ['ends with its shortest run', 'targetDistanceM', [3400, 3300, 3300, 2000]],
+    ['rests on the day before the race', 'day', [1, 2, 3, 4]],
+  ])('%s', (_description, propertyName, expectedValues) => {
     const raceWeek = simulateRaceSeason()[RACE_WEEK_INDEX];
 
-    expect(summarizeWorkouts(raceWeek)).toEqual([
-      [1, 'easy', 3400],
-      [2, 'easy', 3300],
-      [3, 'easy', 3300],
-      [4, 'easy', 2000],
-    ]);
+    expect(listWorkoutValues(raceWeek, propertyName)).toEqual(expectedValues);
   });
 
   it('has one 2 km run on Sunday when the race is on Monday', () => {
     const raceWeek = simulateRaceSeason({ targetDate: '2027-04-05' })[RACE_WEEK_INDEX];
 
-    expect(summarizeWorkouts(raceWeek)).toEqual([[6, 'easy', 2000]]);
+    expect(summariseWorkouts(raceWeek)).toEqual([[6, 'easy', 2000]]);
   });
 });
 

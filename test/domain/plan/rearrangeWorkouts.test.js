@@ -9,7 +9,7 @@ describe('omitReplacedWorkouts', () => {
     ['of the same type on a free day', { day: 0, type: 'easy' }, [LONG_WORKOUT]],
     ['of the same type on a taken day', { day: 1, type: 'long' }, [{ ...EASY_WORKOUT, day: 6 }]],
     ['of another type on a taken day', { day: 1, type: 'walkrun' }, [LONG_WORKOUT]],
-  ])('accounts for a locked workout %s', (_, lockedWorkout, expectedWorkouts) => {
+  ])('accounts for a locked workout %s', (_description, lockedWorkout, expectedWorkouts) => {
     const workouts = omitReplacedWorkouts([EASY_WORKOUT, LONG_WORKOUT], [lockedWorkout]);
 
     expect(workouts).toEqual(expectedWorkouts);
@@ -22,7 +22,7 @@ describe('listMoveTargets', () => {
     ['no past day', {}, '2027-03-19', [4, 5, 6]],
     ['no day with a done workout', { workouts: [{ day: 4, state: 'done' }] }, '2027-03-19', [5, 6]],
     ['no race day', { phase: 'race', goal: { targetDate: '2027-03-20' } }, '2027-03-19', [4, 6]],
-  ])('offers %s', (_, overrides, today, expectedDays) => {
+  ])('offers %s', (_description, overrides, today, expectedDays) => {
     const week = { weekStart: '2027-03-15', workouts: [EASY_WORKOUT, LONG_WORKOUT], ...overrides };
 
     const targets = listMoveTargets(week, EASY_WORKOUT, today);

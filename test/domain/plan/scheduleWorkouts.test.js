@@ -3,14 +3,14 @@ import {
   buildFirstWeek,
   buildWeekOfDistance,
   listWorkoutValues,
-  summarizeWorkouts,
+  summariseWorkouts,
 } from '@test/helpers/planBuilders';
 
 describe('a full week', () => {
   it('of a race plan has easy runs, a quality session and a long run', () => {
     const week = buildWeekOfDistance(26000, { fitness: { runsPerWeek: 4 } });
 
-    expect(summarizeWorkouts(week)).toEqual([
+    expect(summariseWorkouts(week)).toEqual([
       [1, 'easy', 5000],
       [3, 'interval', 6000],
       [4, 'easy', 5000],
@@ -21,7 +21,7 @@ describe('a full week', () => {
   it('of a weight plan has a walk-run and easy runs, one of them longer', () => {
     const week = buildWeekOfDistance(17000, { goal: WEIGHT_GOAL });
 
-    expect(summarizeWorkouts(week)).toEqual([
+    expect(summariseWorkouts(week)).toEqual([
       [1, 'easy', 5000],
       [3, 'walkrun', 5000],
       [6, 'easy', 7000],
@@ -53,7 +53,7 @@ describe('a full week', () => {
     ['22 km for a half marathon', HALF_MARATHON_GOAL, 1200, 22000],
     ['32 km for a marathon', MARATHON_GOAL, 1200, 32000],
     ['3 h at 8 km/h', MARATHON_GOAL, null, 24000],
-  ])('limits the long run to %s', (_, goal, recent5kSec, expectedM) => {
+  ])('limits the long run to %s', (_description, goal, recent5kSec, expectedM) => {
     const week = buildWeekOfDistance(200000, { goal, fitness: { recent5kSec } });
 
     expect(week.workouts.at(-1)).toMatchObject({ type: 'long', targetDistanceM: expectedM });
@@ -80,7 +80,7 @@ describe('the quality session', () => {
       { weekNumber: 6, fitness: { recent5kSec: 3600 } },
       'tempo',
     ],
-  ])('is %s', (_, distanceM, options, expectedType) => {
+  ])('is %s', (_description, distanceM, options, expectedType) => {
     const week = buildWeekOfDistance(distanceM, options);
 
     expect(listWorkoutValues(week, 'type')).toEqual(['easy', expectedType, 'long']);
@@ -118,7 +118,7 @@ describe('chosen run days', () => {
   it('cut the week to what they can hold', () => {
     const week = buildWeekOfDistance(60000, { runDays: [5, 6] });
 
-    expect(summarizeWorkouts(week)).toEqual([
+    expect(summariseWorkouts(week)).toEqual([
       [5, 'easy', 12000],
       [6, 'long', 24000],
     ]);
@@ -133,16 +133,19 @@ describe('a first week of 20 km', () => {
     ['Wednesday', '2027-03-17', ['easy', 'interval', 'long']],
     ['Thursday', '2027-03-18', ['easy', 'long']],
     ['Sunday', '2027-03-21', ['easy']],
-  ])('that starts on %s holds only the workouts from then on', (_, startDate, expectedTypes) => {
-    expect(listWorkoutValues(buildFirstWeek({ startDate, fitness }), 'type')).toEqual(
-      expectedTypes,
-    );
-  });
+  ])(
+    'that starts on %s holds only the workouts from then on',
+    (_description, startDate, expectedTypes) => {
+      expect(listWorkoutValues(buildFirstWeek({ startDate, fitness }), 'type')).toEqual(
+        expectedTypes,
+      );
+    },
+  );
 
   it('that starts on Friday opens that day and keeps the normal workout sizes', () => {
     const week = buildFirstWeek({ startDate: '2027-03-19', fitness });
 
-    expect(summarizeWorkouts(week)).toEqual([
+    expect(summariseWorkouts(week)).toEqual([
       [4, 'easy', 5000],
       [6, 'long', 9000],
     ]);

@@ -22,7 +22,7 @@ describe('calculateReferenceSpeed', () => {
     ['a run slower than the entered time', 1500, [{ distanceM: 5000, durationSec: 1800 }], 12],
     ['a run faster than the entered time', 1500, [{ distanceM: 5000, durationSec: 1440 }], 12.5],
     ['a 50:00 10K', null, [{ distanceM: 10000, durationSec: 3000 }], 12.51],
-  ])('handles %s', (_, recent5kSec, runs, expectedKmh) => {
+  ])('returns the 5K speed for %s', (_description, recent5kSec, runs, expectedKmh) => {
     expect(calculateReferenceSpeed(recent5kSec, runs)).toBeCloseTo(expectedKmh, 2);
   });
 });
@@ -46,7 +46,7 @@ describe('calculateTrainingSpeeds', () => {
     ['slower than easy', { referenceSpeedKmh: 14 }, null],
     ['in the recovery week', { phase: 'recovery' }, null],
     ['of a weight goal', { goal: WEIGHT_GOAL }, null],
-  ])('sets racePaceKmh for a goal pace %s', (_, overrides, expectedKmh) => {
+  ])('sets racePaceKmh for a goal pace %s', (_description, overrides, expectedKmh) => {
     expect(calculateSpeeds(overrides).racePaceKmh).toBe(expectedKmh);
   });
 });
@@ -57,8 +57,8 @@ describe('a kept speed', () => {
     ['holds when the reference falls', 10.5, 11, 10.5],
     ['rises in proportion to the reference if it was below the plan', 10, 13.2, 11],
     ['holds until the plan reaches it if it was above the plan', 12, 12.5, 12],
-    ['gives way to the plan once that is faster', 12, 13.2, 12.5],
-  ])('%s', (_, keptKmh, referenceSpeedKmh, expectedKmh) => {
+    ['is replaced by the calculated speed once that is faster', 12, 13.2, 12.5],
+  ])('%s', (_description, keptKmh, referenceSpeedKmh, expectedKmh) => {
     const keptSpeeds = [{ speedName: 'tempoKmh', speedKmh: keptKmh, referenceSpeedKmh: 12 }];
 
     expect(calculateSpeeds({ referenceSpeedKmh, keptSpeeds }).tempoKmh).toBe(expectedKmh);

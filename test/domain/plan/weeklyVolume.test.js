@@ -82,7 +82,7 @@ describe('canKeepLastWeekDistance', () => {
     ['that the ceiling shrank', { volumeReason: 'ceiling' }, false],
     ['in a taper', { phase: 'taper', volumeReason: 'floor' }, false],
     ['that is closed', { state: 'closed' }, false],
-  ])('handles a week %s', (_, overrides, expected) => {
+  ])('for a week %s (%j) returns %s', (_description, overrides, expected) => {
     expect(canKeepLastWeekDistance({ ...shrunkWeek, ...overrides })).toBe(expected);
   });
 });

@@ -3,7 +3,7 @@ import { addFixes } from '@/domain/recording/outdoorRecording';
 import {
   advanceRecording,
   getFinalTotals,
-  getTotals,
+  getLiveTotals,
   pauseRecording,
   resumeRecording,
   startRecording,
@@ -29,40 +29,40 @@ function getPolylineIndexes(recording) {
 
 describe('the GPS filter', () => {
   it.each([
-    { behaviour: 'counts steady movement', positionsM: [0, 4, 8, 12], distanceM: 12 },
-    { behaviour: 'ignores jitter under 3 m', positionsM: [0, 2, -1, 2.9, 0], distanceM: 0 },
+    { description: 'counts steady movement', positionsM: [0, 4, 8, 12], distanceM: 12 },
+    { description: 'ignores jitter under 3 m', positionsM: [0, 2, -1, 2.9, 0], distanceM: 0 },
     {
-      behaviour: 'counts slow movement once it reaches 3 m',
+      description: 'counts slow movement once it reaches 3 m',
       positionsM: [0, 2, 4, 6],
       distanceM: 4,
     },
-    { behaviour: 'accepts 24.8 km/h', positionsM: [0, 6.9], distanceM: 6.9 },
-    { behaviour: 'drops 25.2 km/h', positionsM: [0, 7], distanceM: 0 },
-    { behaviour: 'bridges a single jump', positionsM: [0, 4, 500, 12], distanceM: 12 },
+    { description: 'accepts 24.8 km/h', positionsM: [0, 6.9], distanceM: 6.9 },
+    { description: 'drops 25.2 km/h', positionsM: [0, 7], distanceM: 0 },
+    { description: 'drops a single jump', positionsM: [0, 4, 500, 12], distanceM: 12 },
     {
-      behaviour: 'bridges four jumps that agree',
+      description: 'drops four jumps that agree',
       positionsM: [0, 500, 504, 508, 512, 20],
       distanceM: 20,
     },
     {
-      behaviour: 'bridges five jumps that disagree',
+      description: 'drops five jumps that disagree',
       positionsM: [0, 500, 900, 500, 900, 500, 24],
       distanceM: 24,
     },
     {
-      behaviour: 'continues from five jumps that agree, adding no distance',
+      description: 'continues from five jumps that agree, adding no distance',
       positionsM: [500, 0, 4, 8, 12, 16, 20],
       distanceM: 4,
     },
     {
-      behaviour: 'drops a jump after a long standstill',
+      description: 'drops a jump after a long standstill',
       positionsM: [...Array(60).fill(0), 100, 0],
       distanceM: 0,
     },
-  ])('$behaviour', ({ positionsM, distanceM }) => {
+  ])('$description', ({ positionsM, distanceM }) => {
     const recording = recordFixes(buildFixes(positionsM));
 
-    expect(getTotals(recording).distanceM).toBeCloseTo(distanceM);
+    expect(getLiveTotals(recording).distanceM).toBeCloseTo(distanceM);
   });
 
   it.each([
@@ -74,13 +74,13 @@ describe('the GPS filter', () => {
   ])('counts $distanceM m for a fix with accuracyM $accuracyM', ({ accuracyM, distanceM }) => {
     const fixes = [...buildFixes([0]), buildFix({ timestampMs: 1000, northM: 5, accuracyM })];
 
-    expect(getTotals(recordFixes(fixes)).distanceM).toBeCloseTo(distanceM);
+    expect(getLiveTotals(recordFixes(fixes)).distanceM).toBeCloseTo(distanceM);
   });
 
   it('sorts a batch by timestamp', () => {
     const recording = recordFixes(buildFixes([0, 4, 8]).reverse());
 
-    expect(getTotals(recording).distanceM).toBeCloseTo(8);
+    expect(getLiveTotals(recording).distanceM).toBeCloseTo(8);
   });
 
   it('drops a batch that is delivered twice', () => {
@@ -94,13 +94,13 @@ describe('the GPS filter', () => {
   it('drops fixes stamped before the start', () => {
     const recording = recordFixes(buildFixes([0, 4, 8, 12], -2));
 
-    expect(getTotals(recording).distanceM).toBeCloseTo(4);
+    expect(getLiveTotals(recording).distanceM).toBeCloseTo(4);
   });
 
   it('counts a signal gap as a straight line', () => {
     const recording = recordFixes([...buildFixes([0]), ...buildFixes([300], 100)]);
 
-    expect(getTotals(recording).distanceM).toBeCloseTo(300);
+    expect(getLiveTotals(recording).distanceM).toBeCloseTo(300);
   });
 
   it('stores no point for a wrong first fix', () => {
@@ -116,7 +116,7 @@ describe('a pause from 1 s to 4 s, with every fix delivered after the resume', (
   const recording = recordFixes(buildFixes([0, 4, 8, 12, 16, 20]), resumed);
 
   it('adds no distance', () => {
-    expect(getTotals(recording).distanceM).toBeCloseTo(8);
+    expect(getLiveTotals(recording).distanceM).toBeCloseTo(8);
   });
 
   it('breaks the route line', () => {

@@ -1,7 +1,7 @@
 import {
   advanceRecording,
   getRowsToSave,
-  getTotals,
+  getLiveTotals,
   startRecording,
 } from '@/domain/recording/recording';
 import { changeTreadmillSettings } from '@/domain/recording/treadmillRecording';
@@ -37,26 +37,30 @@ describe('treadmill totals', () => {
     ({ durationSec, distanceM, kcal, ...settings }) => {
       const recording = advanceRecording(startFreeRun(settings), durationSec * 1000);
 
-      expect(getTotals(recording)).toEqual({ durationSec, distanceM, kcal: expect.closeTo(kcal) });
+      expect(getLiveTotals(recording)).toEqual({
+        durationSec,
+        distanceM,
+        kcal: expect.closeTo(kcal),
+      });
     },
   );
 
   it('are the sum of the segments', () => {
     const recording = recordChanges([{ atMs: 90_000, speedKmh: 12 }]);
 
-    expect(getTotals(recording).distanceM).toBe(350);
+    expect(getLiveTotals(recording).distanceM).toBe(350);
   });
 });
 
 describe('changeTreadmillSettings', () => {
   it.each([
     {
-      behaviour: 'starts a segment on a whole second',
+      description: 'starts a segment on a whole second',
       changes: [{ atMs: 60_700, speedKmh: 12 }],
       expected: ['0-60 s 10 km/h 0%', '60-120 s 12 km/h 0%'],
     },
     {
-      behaviour: 'merges a speed change and an incline change 3 s apart',
+      description: 'merges a speed change and an incline change 3 s apart',
       changes: [
         { atMs: 60_000, speedKmh: 12 },
         { atMs: 63_000, inclinePct: 2 },
@@ -64,7 +68,7 @@ describe('changeTreadmillSettings', () => {
       expected: ['0-60 s 10 km/h 0%', '60-120 s 12 km/h 2%'],
     },
     {
-      behaviour: 'measures the 3 s from the previous change',
+      description: 'measures the 3 s from the previous change',
       changes: [
         { atMs: 60_000, speedKmh: 11 },
         { atMs: 63_000, speedKmh: 12 },
@@ -73,7 +77,7 @@ describe('changeTreadmillSettings', () => {
       expected: ['0-60 s 10 km/h 0%', '60-120 s 13 km/h 0%'],
     },
     {
-      behaviour: 'separates changes 4 s apart',
+      description: 'separates changes 4 s apart',
       changes: [
         { atMs: 60_000, speedKmh: 11 },
         { atMs: 64_000, speedKmh: 12 },
@@ -81,16 +85,16 @@ describe('changeTreadmillSettings', () => {
       expected: ['0-60 s 10 km/h 0%', '60-64 s 11 km/h 0%', '64-120 s 12 km/h 0%'],
     },
     {
-      behaviour: 'merges a change into a start 2 s earlier',
+      description: 'merges a change into a start 2 s earlier',
       changes: [{ atMs: 2000, speedKmh: 9 }],
       expected: ['0-120 s 9 km/h 0%'],
     },
     {
-      behaviour: 'ignores the current speed',
+      description: 'ignores the current speed',
       changes: [{ atMs: 60_000, speedKmh: 10 }],
       expected: ['0-120 s 10 km/h 0%'],
     },
-  ])('$behaviour', ({ changes, expected }) => {
+  ])('$description', ({ changes, expected }) => {
     const recording = recordChanges(changes);
 
     expect(formatSegments(recording)).toEqual(expected);

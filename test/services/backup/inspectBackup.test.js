@@ -105,7 +105,7 @@ describe('inspectBackup with an unusable file', () => {
   it.each([
     ['the schema', 100],
     ['a table', PAGE_SIZE_BYTES],
-  ])('rejects overwritten bytes in %s as corrupt', async (_, startIndex) => {
+  ])('rejects overwritten bytes in %s as corrupt', async (_description, startIndex) => {
     const bytes = backupFile.bytes.fill(7, startIndex, startIndex + 1000);
 
     await expectRejection({ bytes }, 'corrupt');
@@ -117,7 +117,7 @@ describe('inspectBackup with an unusable file', () => {
     ['no profile', 'DELETE FROM Profile'],
     ['no current week', "UPDATE PlanWeek SET state = 'closed'"],
     ['a violated constraint', 'PRAGMA ignore_check_constraints = ON; UPDATE Run SET kcal = -1'],
-  ])('rejects a file with %s as corrupt', async (_, sql) => {
+  ])('rejects a file with %s as corrupt', async (_description, sql) => {
     await expectRejection(await editDatabaseFile(backupFile, sql), 'corrupt');
   });
 

@@ -63,14 +63,17 @@ describe('restoreBackup', () => {
   it.each([
     ['a primary key', 'CREATE TABLE Shoe (name TEXT PRIMARY KEY)'],
     ['no primary key', 'CREATE TABLE Shoe (name TEXT)'],
-  ])('copies a table with %s that was added to the schema', async (_, createTableSql) => {
-    targetApp.platform.database.queryRows(createTableSql);
-    const sql = `${createTableSql}; INSERT INTO Shoe VALUES ('Trail')`;
+  ])(
+    'copies a table with %s that was added to the schema',
+    async (_description, createTableSql) => {
+      targetApp.platform.database.queryRows(createTableSql);
+      const sql = `${createTableSql}; INSERT INTO Shoe VALUES ('Trail')`;
 
-    await restoreFile(targetApp, await editDatabaseFile(backupFile, sql));
+      await restoreFile(targetApp, await editDatabaseFile(backupFile, sql));
 
-    expect(dumpTables(targetApp.platform).Shoe).toEqual([{ name: 'Trail' }]);
-  });
+      expect(dumpTables(targetApp.platform).Shoe).toEqual([{ name: 'Trail' }]);
+    },
+  );
 
   it('closes the weeks that have elapsed since the backup', async () => {
     const laterApp = await launchServices({ now: '2027-03-31T07:00' });

@@ -92,7 +92,7 @@ describe('deleteRun', () => {
   it.each([
     ['a treadmill', recordTreadmillRun],
     ['an outdoor', recordOutdoorRun],
-  ])('leaves every table as it was before %s run', async (_, recordRun) => {
+  ])('leaves every table as it was before %s run', async (_description, recordRun) => {
     const app = await launchOnboardedServices();
     const tablesBeforeRun = dumpTables(app.platform);
     const runId = await recordRun(app, { durationSec: 1500 });
@@ -116,7 +116,7 @@ it.each([
   ['editRunDistance', (history, runId) => history.editRunDistance({ runId, distanceM: 2000 })],
   ['shortenRun', (history, runId) => history.shortenRun({ runId, durationSec: 600 })],
   ['deleteRun', (history, runId) => history.deleteRun(runId)],
-])('%s changes nothing when any statement fails', async (_, changeRun) => {
+])('%s changes nothing when any statement fails', async (_description, changeRun) => {
   const { platform, history, runId } = await launchWithTreadmillRun();
 
   const statements = await findNonAtomicStatements(platform, () => changeRun(history, runId));

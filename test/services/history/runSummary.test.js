@@ -123,7 +123,7 @@ describe('getRunSummary of a guided treadmill run', () => {
     expect(speedChanges).toEqual([]);
   });
 
-  it('withdraws the offer once the speed is kept', async () => {
+  it('has no speedChanges once the speed is kept', async () => {
     const { services, getSummary } = await launchWithIntervals({ durationSec: 600, fastKmh: 12 });
 
     await services.plan.keepStepSpeeds([{ kind: 'fast', speedKmh: 12 }], 'interval');

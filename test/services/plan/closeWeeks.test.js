@@ -63,7 +63,7 @@ describe('closeElapsedWeeks', () => {
     expect(selectWeeks(app)).toHaveLength(2);
   });
 
-  it('announces no change while the week is running', async () => {
+  it('announces no change before the week has ended', async () => {
     const app = await launchTwentyKmPlan();
     const changeListener = jest.fn();
     app.services.subscribeToChanges(changeListener);

@@ -1,4 +1,4 @@
-import { listWorkoutValues, summarizeWorkouts } from '@test/helpers/planBuilders';
+import { listWorkoutValues, summariseWorkouts } from '@test/helpers/planBuilders';
 import {
   findWorkout,
   launchTwentyKmPlan,
@@ -61,7 +61,7 @@ describe("starting another day's workout", () => {
 
     await startWorkoutOfType(app, 'long');
 
-    expect(summarizeWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
+    expect(summariseWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
       [0, 'long', 9000],
       [3, 'interval', 6000],
       [6, 'easy', 5000],

@@ -1,5 +1,10 @@
-import { listWorkoutValues, summarizeWorkouts } from '@test/helpers/planBuilders';
-import { closeWeeksAt, launchTwentyKmPlan, recordEasyRun } from '@test/helpers/planScenarios';
+import { listWorkoutValues, summariseWorkouts } from '@test/helpers/planBuilders';
+import {
+  closeWeeksAt,
+  launchTwentyKmPlan,
+  recordEasyRun,
+  restartTwentyKmPlan,
+} from '@test/helpers/planScenarios';
 
 /** Week 2 has 11 km, after 10 km of 20 km. */
 async function launchShrunkWeek() {
@@ -27,7 +32,7 @@ describe('keepLastWeekDistance', () => {
 
     await app.services.plan.keepLastWeekDistance();
 
-    expect(summarizeWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
+    expect(summariseWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
       [1, 'easy', 2800],
       [3, 'tempo', 6000],
       [6, 'long', 9000],
@@ -49,9 +54,9 @@ describe('restartVolume', () => {
     const app = await launchTwentyKmPlan();
     await closeWeeksAt(app, '2027-06-11T07:00');
 
-    await app.services.plan.restartVolume();
+    await restartTwentyKmPlan(app);
 
-    expect(summarizeWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
+    expect(summariseWorkouts(await app.services.plan.getCurrentWeek())).toEqual([
       [4, 'easy', 5000],
       [6, 'long', 9000],
     ]);
@@ -60,7 +65,7 @@ describe('restartVolume', () => {
   it('is followed by a full week at the first-week volume', async () => {
     const app = await launchTwentyKmPlan();
     await closeWeeksAt(app, '2027-06-11T07:00');
-    await app.services.plan.restartVolume();
+    await restartTwentyKmPlan(app);
     await recordEasyRun(app, 10000);
 
     await closeWeeksAt(app, '2027-06-14T07:00');

@@ -5,6 +5,7 @@ import {
   findWorkout,
   launchTwentyKmPlan,
   recordEasyRun,
+  restartTwentyKmPlan,
 } from '@test/helpers/planScenarios';
 import { startTreadmillRun } from '@test/helpers/recordRun';
 
@@ -71,7 +72,7 @@ describe('a run added to last week', () => {
     expect(await getPlannedDistanceM(app)).toBe(16000);
   });
 
-  it('leaves this week once one of its workouts is done', async () => {
+  it('does not rebuild this week once one of its workouts is done', async () => {
     const app = await launchSecondWeek();
     await recordEasyRun(app, 4000);
 
@@ -80,16 +81,16 @@ describe('a run added to last week', () => {
     expect(await getPlannedDistanceM(app)).toBe(16000);
   });
 
-  it('leaves a restarted week', async () => {
+  it('does not rebuild a restarted week', async () => {
     const app = await launchSecondWeek();
-    await app.services.plan.restartVolume();
+    await restartTwentyKmPlan(app);
 
     await addRunToFirstWeek(app);
 
     expect(await getPlannedDistanceM(app)).toBe(20000);
   });
 
-  it('leaves the workout in progress', async () => {
+  it('does not replace the workout in progress', async () => {
     const app = await launchSecondWeek();
     const workout = await findWorkout(app, 'easy');
     await startTreadmillRun(app, { workoutId: workout.id });
@@ -133,7 +134,7 @@ describe('a run added to an earlier week', () => {
 });
 
 describe('a run added to the week before the plan began', () => {
-  it('leaves the first week', async () => {
+  it('does not change the first week', async () => {
     const app = await launchTwentyKmPlan();
 
     await addPastRun(app, { startedAt: '2027-03-14T09:00' });

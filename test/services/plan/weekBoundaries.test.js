@@ -75,7 +75,7 @@ describe('a clock that moves backwards', () => {
     expect(await getCurrentWeekStart(app)).toBe('2027-03-22');
   });
 
-  it('to before the plan began leaves the current week', async () => {
+  it('to before the plan began does not change the current week', async () => {
     const app = await launchTwentyKmPlan();
     await closeWeeksAt(app, '2027-03-29T07:00');
 

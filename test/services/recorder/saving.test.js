@@ -38,7 +38,7 @@ describe('saving', () => {
     ['a speed change', ({ services }) => services.recorder.changeSettings({ speedKmh: 11 })],
     ['an incline change', ({ services }) => services.recorder.changeSettings({ inclinePct: 2 })],
     ['leaving the foreground', ({ platform }) => platform.appState.setActive(false)],
-  ])('happens on %s', async (_, performAction) => {
+  ])('happens on %s', async (_description, performAction) => {
     const app = await launchWithRun(7);
 
     await performAction(app);

@@ -23,11 +23,18 @@ describe('startRun', () => {
     expect(runIds).toEqual([1, 1]);
   });
 
-  it('rejects and holds no run when the write fails', async () => {
+  it('rejects when the write fails', async () => {
     const app = await launchOnboardedServices();
     app.platform.database.setWriteFailure(true);
 
     await expect(startTreadmillRun(app)).rejects.toThrow('database or disk is full');
+  });
+
+  it('holds no run after a failed write', async () => {
+    const app = await launchOnboardedServices();
+    app.platform.database.setWriteFailure(true);
+
+    await Promise.allSettled([startTreadmillRun(app)]);
 
     expect(getLiveRun(app)).toBeNull();
   });
@@ -68,7 +75,7 @@ describe('a treadmill run in progress', () => {
 });
 
 describe('finishRun', () => {
-  it('stores the totals and the end time, and drops the checkpoint', async () => {
+  it('stores the finished run', async () => {
     const app = await launchOnboardedServices({ now: '2027-03-15T07:00' });
 
     await recordTreadmillRun(app, { speedKmh: 10, durationSec: 360 });
@@ -79,9 +86,17 @@ describe('finishRun', () => {
         endedAt: '2027-03-15T07:06:00.000Z',
         durationSec: 360,
         distanceM: 1000,
-        checkpointJson: null,
       },
     ]);
+  });
+
+  it('clears checkpointJson', async () => {
+    const app = await launchOnboardedServices();
+
+    await recordTreadmillRun(app, { durationSec: 360 });
+
+    const rows = app.platform.database.queryRows('SELECT checkpointJson FROM Run');
+    expect(rows).toEqual([{ checkpointJson: null }]);
   });
 
   it('stores no empty segment for a change in the last second', async () => {
