@@ -13,6 +13,7 @@ import {
   skipCurrentStep,
 } from '@/domain/recording/recording';
 import { changeTreadmillSettings } from '@/domain/recording/treadmillRecording';
+import { i18n } from '@/shared/i18n/i18n';
 
 import { createRecordingStore } from './recordingStore';
 import { createRunLifecycle } from './runLifecycle';
@@ -96,7 +97,9 @@ export function createRecorder(context) {
 
   async function finishRun() {
     if (!getRecording()) return { status: 'noRun' };
-    return lifecycle.finishRun(getAdvancedRecording());
+    const result = await lifecycle.finishRun(getAdvancedRecording());
+    if (result.status === 'tooShort') context.showToast(i18n.t('recorder.tooShort'));
+    return result;
   }
 
   /** Calls deleteRows, which must delete the run's rows, and ends the run before any other save. */

@@ -1,7 +1,6 @@
 import { pauseRecording, startRecording } from '@/domain/recording/recording';
 import { roundStepSpeeds } from '@/domain/workoutSteps';
 import { moveWorkoutToToday } from '@/services/plan/moveWorkout';
-import { i18n } from '@/shared/i18n/i18n';
 import { selectProfile } from '@/storage/profileRepository';
 import { insertRecording } from '@/storage/recordingRepository';
 
@@ -20,7 +19,7 @@ import { endRecording } from './endRecording';
 
 /** Creates and ends runs. The recorder serialises the calls. */
 export function createRunLifecycle(context, { recordingStore, saver }) {
-  const { commitChange, getToday, showToast } = context;
+  const { commitChange, getToday } = context;
   const { clock, location, logger } = context.platform;
 
   async function insertRun(transaction, { mode, workoutId, isGuided = true, ...settings }) {
@@ -75,7 +74,6 @@ export function createRunLifecycle(context, { recordingStore, saver }) {
     );
     if (!isKept) {
       await closeRun();
-      showToast(i18n.t('recorder.tooShort'));
       return { status: 'tooShort' };
     }
     await closeRun(recording.id);

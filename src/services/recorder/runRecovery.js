@@ -12,6 +12,7 @@ export function createRunRecovery(context, { recordingStore, saver, lifecycle })
   async function finaliseRun(recording) {
     const { status } = await lifecycle.finishRun(recording);
     if (status === 'saved') showToast(i18n.t('recorder.finalised'));
+    if (status === 'tooShort') showToast(i18n.t('recorder.finalisedTooShort'));
   }
 
   /** Finalises, pauses or continues the unfinished run, reading it from the database if need be. */

@@ -124,6 +124,21 @@ describe('a run whose last write is over 6 h old', () => {
     expect(app.platform.database.queryRows(RUNS_SQL)).toEqual([]);
   });
 
+  it('has its own toast when it is too short', async () => {
+    const { platform, services } = await launchOnboardedServices();
+    const handleToast = jest.fn();
+    services.subscribeToToasts(handleToast);
+    await startTreadmillRun({ services });
+    await platform.appState.setActive(false);
+    await platform.clock.advance(SEVEN_HOURS_SEC * 1000);
+
+    await platform.appState.setActive(true);
+
+    expect(handleToast.mock.calls).toEqual([
+      ['Your unfinished run stopped recording too early to save. You can add it as a past run.'],
+    ]);
+  });
+
   it('is kept for a retry when writes fail', async () => {
     const killedApp = await launchWithRunAt365Sec();
     killedApp.platform.database.setWriteFailure(true);

@@ -165,4 +165,17 @@ describe('finishRun', () => {
 
     expect(nonAtomicStatements).toEqual([]);
   });
+
+  it('keeps the localDate of the start after a change of time zone', async () => {
+    setTimeZone('America/Los_Angeles');
+    const { platform, services } = await launchOnboardedServices({ now: '2027-03-16T22:00' });
+    await startTreadmillRun({ services });
+    await platform.clock.advance(90_000);
+    setTimeZone('Australia/Brisbane');
+
+    await services.recorder.finishRun();
+
+    const rows = platform.database.queryRows('SELECT localDate FROM Run');
+    expect(rows).toEqual([{ localDate: '2027-03-16' }]);
+  });
 });
