@@ -1,4 +1,4 @@
-import { clamp, roundToDecimals } from './math';
+import { clamp, roundToDecimals, roundUp } from './math';
 import { fromDisplaySpeed, METRES_PER_KM, SECONDS_PER_HOUR, toDisplaySpeed } from './units';
 
 export const SPEED_LIMITS_KMH = { min: 1, max: 25 };
@@ -6,6 +6,7 @@ export const INCLINE_LIMITS_PCT = { min: -3, max: 15 };
 
 // The outermost 0.1 mph steps inside SPEED_LIMITS_KMH.
 const SPEED_LIMITS_MPH = { min: 0.7, max: 15.5 };
+const TREADMILL_STEPS_PER_UNIT = 10;
 
 export function getDisplaySpeedLimits(units) {
   return units === 'mi' ? SPEED_LIMITS_MPH : SPEED_LIMITS_KMH;
@@ -16,6 +17,12 @@ export function roundToTreadmillSpeed(speedKmh, units) {
   const { min, max } = getDisplaySpeedLimits(units);
   const displaySpeed = roundToDecimals(toDisplaySpeed(speedKmh, units), 1);
   return fromDisplaySpeed(clamp(displaySpeed, min, max), units);
+}
+
+/** For a goal's speed, which the nearest 0.1 step can miss. */
+export function roundUpToTreadmillSpeed(speedKmh, units) {
+  const stepCount = roundUp(toDisplaySpeed(speedKmh, units) * TREADMILL_STEPS_PER_UNIT);
+  return fromDisplaySpeed(stepCount / TREADMILL_STEPS_PER_UNIT, units);
 }
 
 export function calculateDistanceM(speedKmh, durationSec) {

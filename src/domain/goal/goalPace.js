@@ -1,16 +1,15 @@
 import { roundUp } from '@/domain/math';
-import { calculateDurationSec, calculateSpeedKmh, getDisplaySpeedLimits } from '@/domain/speed';
 import {
-  fromDisplayDistance,
-  fromDisplaySpeed,
-  toDisplayDistance,
-  toDisplaySpeed,
-} from '@/domain/units';
+  calculateDurationSec,
+  calculateSpeedKmh,
+  getDisplaySpeedLimits,
+  roundUpToTreadmillSpeed,
+} from '@/domain/speed';
+import { fromDisplayDistance, fromDisplaySpeed, toDisplayDistance } from '@/domain/units';
 
 /** In kilometres or miles, whichever the user has chosen. */
 export const CUSTOM_DISTANCE_LIMITS = { min: 0.1, max: 100 };
 
-const TREADMILL_STEPS_PER_UNIT = 10;
 const SPLIT_INTERVALS = [1, 2, 5, 10];
 const MAX_SPLIT_COUNT = 10;
 
@@ -32,11 +31,9 @@ function listSplitDistancesM(distanceM, units) {
   );
 }
 
-/** treadmillSpeedKmh is rounded up to a 0.1 step, because the nearest step can miss the goal. */
 export function calculateGoalPace({ distanceM, durationSec }, units) {
   const speedKmh = calculateSpeedKmh(distanceM, durationSec);
-  const stepCount = roundUp(toDisplaySpeed(speedKmh, units) * TREADMILL_STEPS_PER_UNIT);
-  const treadmillSpeedKmh = fromDisplaySpeed(stepCount / TREADMILL_STEPS_PER_UNIT, units);
+  const treadmillSpeedKmh = roundUpToTreadmillSpeed(speedKmh, units);
   return {
     speedKmh,
     treadmillSpeedKmh,

@@ -27,7 +27,7 @@ export function calculateStepResults({ plannedSteps, stepRows, timeline }) {
 
 /**
  * Returns `{ kind, plannedSpeedKmh, speedKmh }` for each kind of step that last ended at a
- * treadmill speed other than the planned one.
+ * treadmill speed other than the planned one. A 5K test is excluded: its time sets the speeds.
  */
 export function findSpeedChanges({ plannedSteps, stepRows, segments }) {
   const lastSpeedsByKind = new Map();
@@ -37,7 +37,7 @@ export function findSpeedChanges({ plannedSteps, stepRows, segments }) {
     lastSpeedsByKind.set(kind, { kind, plannedSpeedKmh, speedKmh });
   }
   return [...lastSpeedsByKind.values()].filter(
-    ({ plannedSpeedKmh, speedKmh }) => speedKmh !== plannedSpeedKmh,
+    ({ kind, plannedSpeedKmh, speedKmh }) => kind !== 'bestEffort' && speedKmh !== plannedSpeedKmh,
   );
 }
 

@@ -12,7 +12,11 @@
 import { addLocalDays, DAYS_PER_WEEK, getDayIndex, getWeekStart } from '@/domain/calendar';
 import { clamp } from '@/domain/math';
 
-import { calculateNextContinuousRunMin, getInitialContinuousRunMin } from './continuousRunning';
+import {
+  calculateNextContinuousRunMin,
+  getInitialContinuousRunMin,
+  isBeginner,
+} from './continuousRunning';
 import { MIN_WORKOUT_DISTANCE_M, sumTargetDistanceM } from './planDistance';
 import { getRacePhase } from './racePhase';
 import { scheduleOpeningWorkout } from './rearrangeWorkouts';
@@ -29,7 +33,8 @@ import {
 const WORKOUT_COUNT_LIMITS = { min: 3, max: 5 };
 
 /** Returns the days, distanceM and preferredCount of a WeekOutline. */
-function chooseSchedule({ baseline, runDays }, { phase, imminentRaceDay }, volume) {
+function chooseSchedule({ baseline, runDays }, { racePhase, volume, minWorkoutCount = 0 }) {
+  const { phase, imminentRaceDay } = racePhase;
   const days = listAllowedDays({ runDays, phase, imminentRaceDay });
   if (days.length === 0) {
     const fallbackDay = findFallbackDay({ runDays, imminentRaceDay });
@@ -39,15 +44,17 @@ function chooseSchedule({ baseline, runDays }, { phase, imminentRaceDay }, volum
   return {
     days,
     distanceM: Math.max(MIN_WORKOUT_DISTANCE_M, volume.distanceM),
-    preferredCount: runDays?.length ?? clamp(baseline.runsPerWeek, min, max),
+    preferredCount:
+      runDays?.length ?? clamp(Math.max(baseline.runsPerWeek, minWorkoutCount), min, max),
   };
 }
 
-function buildFullWeek(inputs, { weekStart, weekNumber, racePhase, volume, continuousRunMin }) {
+function buildFullWeek(inputs, weekOptions) {
+  const { weekStart, weekNumber, racePhase, volume, continuousRunMin } = weekOptions;
   const { goal, runDays, referenceSpeedKmh } = inputs;
   const { phase } = racePhase;
   const ability = { speeds: calculateTrainingSpeeds({ ...inputs, phase }), continuousRunMin };
-  const schedule = chooseSchedule(inputs, racePhase, volume);
+  const schedule = chooseSchedule(inputs, weekOptions);
   const workouts = scheduleWorkouts({ ...schedule, ...racePhase, weekNumber, goal, ability });
   return {
     goal,
@@ -103,6 +110,15 @@ function chooseNextVolume(previousWeek, { phase, volumeShare, keepsDistance }) {
 }
 
 /**
+ * A runner who began with walk-runs keeps their extra days while the distance grows. Dropping them
+ * would lengthen each run by a third in a week.
+ */
+function getMinWorkoutCount(previousWeek, baseline, volume) {
+  const isGrowing = volume.distanceM >= previousWeek.fullDistanceM;
+  return isGrowing && isBeginner(baseline.longestRunMin) ? previousWeek.workouts.length : 0;
+}
+
+/**
  * Builds the week after previousWeek. With keepsDistance, the weekly rule cannot shrink it.
  *
  * @param {PlanInputs} inputs
@@ -120,6 +136,7 @@ export function buildNextWeek(inputs, previousWeek, { keepsDistance = false } = 
     weekNumber: previousWeek.weekNumber + 1,
     racePhase,
     volume,
+    minWorkoutCount: getMinWorkoutCount(previousWeek, inputs.baseline, volume),
     continuousRunMin: calculateNextContinuousRunMin(previousWeek, inputs.baseline),
   });
 

@@ -41,16 +41,21 @@ export function hasNonAdjacentDays(days) {
   return findLongRunDay(days) !== undefined;
 }
 
+/** Returns the day farthest from takenDays. In a tie it avoids the only rest day between two. */
+function findNextRunDay(days, takenDays) {
+  const getGap = (day) => Math.min(...takenDays.map((takenDay) => countDaysApart(day, takenDay)));
+  const largestGap = Math.max(...days.map(getGap));
+  const candidates = days.filter((day) => getGap(day) === largestGap);
+  const isBetweenRuns = (day) => takenDays.includes(day - 1) && takenDays.includes(day + 1);
+  return candidates.findLast((day) => !isBetweenRuns(day)) ?? candidates.at(-1);
+}
+
 /**
  * Returns `days` in the order in which a week fills them: the long run's day first, then always the
  * day farthest from those already taken. The second day therefore suits the quality session.
  */
 export function sortDaysByPriority(days) {
   const sortedDays = [findLongRunDay(days) ?? days.at(-1)];
-  const getGap = (day) => Math.min(...sortedDays.map((takenDay) => countDaysApart(day, takenDay)));
-  while (sortedDays.length < days.length) {
-    const largestGap = Math.max(...days.map(getGap));
-    sortedDays.push(days.findLast((day) => getGap(day) === largestGap));
-  }
+  while (sortedDays.length < days.length) sortedDays.push(findNextRunDay(days, sortedDays));
   return sortedDays;
 }

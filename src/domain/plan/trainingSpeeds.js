@@ -1,12 +1,13 @@
 import { predictRaceTime } from '@/domain/prediction';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
-import { calculateSpeedKmh, roundToTreadmillSpeed } from '@/domain/speed';
+import { calculateSpeedKmh, roundToTreadmillSpeed, roundUpToTreadmillSpeed } from '@/domain/speed';
 
 const DEFAULT_EASY_SPEED_KMH = 8;
 const MAX_WALK_SPEED_KMH = 5.5;
 const RECOVERY_SHARE_OF_EASY_SPEED = 0.75;
 // Multiples of the reference 5K pace.
 const PACE_FACTORS = { easy: 1.2, tempo: 1.06, bestEffort: 1, fast: 0.98 };
+const DEFAULT_REFERENCE_SPEED_KMH = DEFAULT_EASY_SPEED_KMH * PACE_FACTORS.easy;
 // A harder step stays at least this multiple of an easier one's speed, even if that was raised.
 const MIN_SPEED_RATIO = 1.04;
 
@@ -27,7 +28,7 @@ export function calculateReferenceSpeed(recent5kSec, qualifyingRuns) {
   const { fiveK } = RACE_DISTANCES_M;
   const enteredSpeedKmh = recent5kSec
     ? calculateSpeedKmh(fiveK, recent5kSec)
-    : DEFAULT_EASY_SPEED_KMH * PACE_FACTORS.easy;
+    : DEFAULT_REFERENCE_SPEED_KMH;
   const runSpeedsKmh = qualifyingRuns.map((run) =>
     calculateSpeedKmh(fiveK, predictRaceTime(run, fiveK)),
   );
@@ -41,6 +42,13 @@ export function calculateReferenceSpeed(recent5kSec, qualifyingRuns) {
 function adjustKeptSpeed(keptSpeed, calculatedKmh, referenceSpeedKmh) {
   const scaledKmh = (keptSpeed.speedKmh * referenceSpeedKmh) / keptSpeed.referenceSpeedKmh;
   return Math.max(keptSpeed.speedKmh, Math.min(scaledKmh, calculatedKmh));
+}
+
+/** The default reference is not a measurement, so a lower kept easyKmh takes priority over it. */
+function limitReferenceSpeed(referenceSpeedKmh, easyKmh) {
+  return referenceSpeedKmh === DEFAULT_REFERENCE_SPEED_KMH
+    ? Math.min(referenceSpeedKmh, easyKmh * PACE_FACTORS.easy)
+    : referenceSpeedKmh;
 }
 
 /**
@@ -60,15 +68,16 @@ export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal, p
     return roundToTreadmillSpeed(speedKmh, 'km');
   }
 
+  const easyKmh = resolveSpeed('easyKmh', referenceSpeedKmh / PACE_FACTORS.easy);
+
   function resolveHarderSpeed(stepKind, easierKmh) {
-    const calculatedKmh = referenceSpeedKmh / PACE_FACTORS[stepKind];
+    const calculatedKmh = limitReferenceSpeed(referenceSpeedKmh, easyKmh) / PACE_FACTORS[stepKind];
     return resolveSpeed(
       getSpeedName(stepKind),
       Math.max(calculatedKmh, easierKmh * MIN_SPEED_RATIO),
     );
   }
 
-  const easyKmh = resolveSpeed('easyKmh', referenceSpeedKmh / PACE_FACTORS.easy);
   const tempoKmh = resolveHarderSpeed('tempo', easyKmh);
   const recoveryKmh = easyKmh * RECOVERY_SHARE_OF_EASY_SPEED;
   const walkKmh = resolveSpeed('walkKmh', Math.min(MAX_WALK_SPEED_KMH, recoveryKmh));
@@ -84,7 +93,9 @@ export function calculateTrainingSpeeds({ referenceSpeedKmh, keptSpeeds, goal, p
     walkKmh,
     fastKmh: resolveHarderSpeed('fast', tempoKmh),
     bestEffortKmh: resolveHarderSpeed('bestEffort', tempoKmh),
-    racePaceKmh: hasRacePace ? resolveSpeed('racePaceKmh', goalKmh) : null,
+    racePaceKmh: hasRacePace
+      ? resolveSpeed('racePaceKmh', roundUpToTreadmillSpeed(goalKmh, 'km'))
+      : null,
     recoverKmh: resolveSpeed('recoverKmh', recoveryKmh),
     warmupKmh: resolveSpeed('warmupKmh', easyKmh),
     cooldownKmh: resolveSpeed('cooldownKmh', easyKmh),

@@ -17,6 +17,8 @@ import { roundPlanDistance } from './planDistance';
 const FIRST_WEEK_LIMITS_M = { min: 15000, max: 60000 };
 const GROWTH_FACTOR = 1.1;
 const REDUCTION_FACTOR = 0.8;
+// A run continues for a few seconds after its last step, which is not exceeding the plan.
+const AS_PLANNED_TOLERANCE_FACTOR = 1.02;
 // The reasons with which the weekly rule can give less than the previous week's plan.
 const SHRINKING_REASONS = ['belowPlan', 'noRuns', 'floor'];
 
@@ -38,7 +40,8 @@ function applyWeeklyRule({ plannedDistanceM, actualDistanceM }) {
   const lowerBound = createVolume('overshoot', actualDistanceM, REDUCTION_FACTOR);
   if (increase.distanceM < plannedDistanceM) return { ...increase, reason: 'belowPlan' };
   if (lowerBound.distanceM > upperBound.distanceM) return lowerBound;
-  return increase.distanceM > upperBound.distanceM ? upperBound : increase;
+  if (actualDistanceM > plannedDistanceM * AS_PLANNED_TOLERANCE_FACTOR) return upperBound;
+  return { ...increase, distanceM: Math.min(increase.distanceM, upperBound.distanceM) };
 }
 
 /** @returns {Volume} The volume that follows previousWeek when no race is near. */

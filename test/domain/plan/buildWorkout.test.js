@@ -25,7 +25,7 @@ describe('buildWorkout', () => {
   it.each([
     ['easy', 5000, ['easy 5000 m at 10']],
     ['long', 11900, ['easy 11900 m at 10']],
-    ['long', 12000, ['easy 9600 m at 10', 'racePace 2400 m at 10.5']],
+    ['long', 12000, ['easy 9600 m at 10', 'racePace 2400 m at 10.6']],
     ['tempo', 7000, ['warmup 1800 m at 10', 'tempo 4000 m at 11.3', 'cooldown 1200 m at 10']],
     ['test5k', 7500, ['warmup 1500 m at 10', 'bestEffort 5000 m at 12', 'cooldown 1000 m at 10']],
     [

@@ -27,4 +27,13 @@ describe('a walker who follows the plan', () => {
 
     expect(firstRunningWeek.weekNumber).toBe(7);
   });
+
+  it('keeps five run days after the walk-run stage', () => {
+    const weeks = simulateSeason({
+      fitness: { longestRunMin: 0, runsPerWeek: 0 },
+      adherences: Array(10).fill(1),
+    });
+
+    expect(weeks.map((week) => week.workouts.length)).toEqual([4, 4, 4, 4, 5, 5, 5, 5, 5, 5]);
+  });
 });

@@ -82,8 +82,8 @@ describe('the week before race week', () => {
 describe('race week', () => {
   it.each([
     ['has only easy runs', 'type', ['easy', 'easy', 'easy', 'easy']],
-    ['ends with its shortest run', 'targetDistanceM', [3400, 3300, 3300, 2000]],
-    ['rests on the day before the race', 'day', [1, 2, 3, 4]],
+    ['ends with its shortest run', 'targetDistanceM', [3300, 3400, 3300, 2000]],
+    ['rests on Wednesday and the day before the race', 'day', [0, 1, 3, 4]],
   ])('%s', (_description, propertyName, expectedValues) => {
     const raceWeek = simulateRaceSeason()[RACE_WEEK_INDEX];
 
@@ -102,6 +102,12 @@ describe('the recovery week', () => {
     const recoveryWeek = simulateRaceSeason()[RACE_WEEK_INDEX + 1];
 
     expect(listWorkoutValues(recoveryWeek, 'type')).toEqual(['easy', 'easy', 'easy', 'long']);
+  });
+
+  it('has a rest day between its four runs', () => {
+    const recoveryWeek = simulateRaceSeason()[RACE_WEEK_INDEX + 1];
+
+    expect(listWorkoutValues(recoveryWeek, 'day')).toEqual([2, 3, 5, 6]);
   });
 
   it('rests on Monday and Tuesday', () => {

@@ -41,7 +41,7 @@ describe('calculateTrainingSpeeds', () => {
   });
 
   it.each([
-    ['between easy and tempo', { referenceSpeedKmh: 12 }, 10.5],
+    ['of 10.549 km/h, between easy and tempo', { referenceSpeedKmh: 12 }, 10.6],
     ['faster than tempo', { referenceSpeedKmh: 9.6 }, null],
     ['slower than easy', { referenceSpeedKmh: 14 }, null],
     ['in the recovery week', { phase: 'recovery' }, null],
@@ -68,6 +68,15 @@ describe('a kept speed', () => {
     const keptSpeeds = [{ speedName: 'easyKmh', speedKmh: 12, referenceSpeedKmh: 12 }];
 
     expect(calculateSpeeds({ keptSpeeds })).toMatchObject({ tempoKmh: 12.5, fastKmh: 13 });
+  });
+
+  it.each([
+    ['lowers tempo while the reference is the default', 9.6, 7.4],
+    ['does not lower the tempo of a known 5K time', 12, 11.3],
+  ])('of 6.5 km/h for easy steps %s', (_description, referenceSpeedKmh, expectedKmh) => {
+    const keptSpeeds = [{ speedName: 'easyKmh', speedKmh: 6.5, referenceSpeedKmh }];
+
+    expect(calculateSpeeds({ referenceSpeedKmh, keptSpeeds }).tempoKmh).toBe(expectedKmh);
   });
 });
 

@@ -22,6 +22,7 @@ describe('the weekly rule', () => {
   it.each([
     [20000, 10000, 11000, 'belowPlan'],
     [20000, 20000, 22000, 'increase'],
+    [20000, 20200, 22000, 'increase'],
     [20000, 25000, 22000, 'limitedIncrease'],
     [20000, 30000, 24000, 'overshoot'],
     [20000, 0, 16000, 'noRuns'],
@@ -62,6 +63,15 @@ describe('the weekly rule', () => {
       const week = buildWeekAfter({ actualDistanceM }, { keepsDistance: true });
 
       expect(week).toMatchObject({ fullDistanceM, volumeReason });
+    },
+  );
+
+  it.each([0, 1, 2, 3, 4, 5, 6])(
+    'follows 20 km planned and 10 km run with 11 km for the startDay %d',
+    (startDay) => {
+      const week = buildWeekAfter({ startDay, fullDistanceM: 40000, actualDistanceM: 10000 });
+
+      expect(week.fullDistanceM).toBe(11000);
     },
   );
 });
