@@ -12,6 +12,8 @@ export const TARGET_TIME_LIMITS_HOURS = {
   [RACE_DISTANCES_M.half]: { min: 1, max: 4 },
   [RACE_DISTANCES_M.full]: { min: 2, max: 8 },
 };
+// A closer race date is allowed, with a warning.
+export const TYPICAL_TRAINING_WEEKS = { [RACE_DISTANCES_M.half]: 10, [RACE_DISTANCES_M.full]: 16 };
 
 const CM_PER_METRE = 100;
 // Weights compare in whole grams, so that a floating-point error never refuses a limit itself.

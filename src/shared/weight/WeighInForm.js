@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseLocalDate, toLocalDate } from '@/domain/calendar';
+import { toRoundedDisplayWeight } from '@/domain/units';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { DateField } from '@/shared/components/form/DateField';
 import { NumberField } from '@/shared/components/form/NumberField';
@@ -9,11 +10,26 @@ import { SheetBody } from '@/shared/components/sheet/SheetBody';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
 import { useToday } from '@/shared/hooks/useToday';
+import { i18n } from '@/shared/i18n/i18n';
 import { parseWeightKg, toWeightText } from '@/shared/profileForms/weightText';
+import { formatDayAndMonth } from '@/shared/utils/formatDate';
+import { formatWeightLoss } from '@/shared/utils/formatGoal';
 import { formatWeight, getUnitLabel } from '@/shared/utils/formatQuantity';
 import { createWeightRule } from '@/shared/utils/validateInput';
 
 import { RecentWeighIns } from './RecentWeighIns';
+
+/** Compares the typed weight with weighIn, so that a typing error stands out before it is saved. */
+function formatWeightChange(weightText, weighIn, { units, today }) {
+  const weightKg = parseWeightKg(weightText, units);
+  if (weightKg === null) return null;
+  const changeKg = weightKg - weighIn.weightKg;
+  if (toRoundedDisplayWeight(changeKg, units) === 0) return null;
+  return i18n.t(changeKg > 0 ? 'weight.gain' : 'weight.loss', {
+    change: formatWeightLoss(Math.abs(changeKg), units),
+    date: formatDayAndMonth(weighIn.localDate, today),
+  });
+}
 
 export function WeighInForm({ weighIns, onSaved }) {
   const { t } = useTranslation();
@@ -34,7 +50,8 @@ export function WeighInForm({ weighIns, onSaved }) {
   }
 
   const { save, isSaving } = useServiceMutation(logWeight, { onSuccess: onSaved });
-  const selectedDate = toLocalDate(useWatch({ control, name: 'date' }));
+  const values = useWatch({ control });
+  const selectedDate = toLocalDate(values.date);
   const replacedWeighIn = weighIns.find(({ localDate }) => localDate === selectedDate);
 
   return (
@@ -47,6 +64,7 @@ export function WeighInForm({ weighIns, onSaved }) {
         control={control}
         name="weightText"
         label={t('weight.weightLabel')}
+        hint={formatWeightChange(values.weightText, weighIns.at(-1), { units, today })}
         unit={getUnitLabel('weight', units)}
         validate={createWeightRule(units)}
       />

@@ -72,6 +72,15 @@ describe('race goal', () => {
     expect(await services.goal.getGoal()).toMatchObject({ targetDate: '2027-09-26' });
   });
 
+  it('warns about a race date that leaves little training', async () => {
+    await renderGoalOfKind('Run a race');
+    await selectOption('Marathon');
+
+    await pickDate('Race date', '2027-04-05T00:00');
+
+    expect(screen.getByText(/^That's only 3 weeks away/)).toBeOnTheScreen();
+  });
+
   it('saves no race date after it is cleared', async () => {
     const { services } = await renderGoalOfKind('Run a race');
     await pickDate('Race date', '2027-09-26T00:00');

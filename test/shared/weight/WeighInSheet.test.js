@@ -62,6 +62,17 @@ describe('WeighInSheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a weight from 30 to 300 kg');
   });
 
+  it.each([
+    ['191', '95 kg more than on 17 March.'],
+    ['95,5', '0.5 kg less than on 17 March.'],
+  ])('compares "%s" with the latest weigh-in', async (text, expectedHint) => {
+    await openSheet();
+
+    await enterText('Weight', text);
+
+    expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+  });
+
   it('refuses a future date', async () => {
     await openSheet();
     await pickDate('Date', '2027-03-19T00:00');

@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { parseLocalDate, toLocalDate } from '@/domain/calendar';
-import { getEarliestTargetDate } from '@/domain/goal/goalLimits';
+import { countDaysBetween, DAYS_PER_WEEK, parseLocalDate, toLocalDate } from '@/domain/calendar';
+import { getEarliestTargetDate, TYPICAL_TRAINING_WEEKS } from '@/domain/goal/goalLimits';
 import { calculateGoalPace } from '@/domain/goal/goalPace';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { ChoiceChips } from '@/shared/components/ChoiceChips';
@@ -48,11 +48,20 @@ export function RaceGoalFields({ control, units, storedGoal }) {
     label: t('profile.goal.preset', { time: formatTargetTime(timeSec) }),
   }));
 
+  // The stored date stays valid, so that the target time can be changed until race day.
+  const isNewDate = (date) => date !== null && toLocalDate(date) !== storedGoal?.targetDate;
+
   function validateRaceDate(date) {
-    const targetDate = date && toLocalDate(date);
-    // The stored date stays valid, so that the target time can be changed until race day.
-    if (targetDate === null || targetDate === storedGoal?.targetDate) return true;
-    return validateTargetDate({ targetDate, today, units });
+    return !isNewDate(date) || validateTargetDate({ targetDate: toLocalDate(date), today, units });
+  }
+
+  function formatRaceDateHint({ raceDate, raceDistanceM }) {
+    if (!isNewDate(raceDate)) return t('profile.goal.raceDateHint');
+    const weekCount = Math.round(countDaysBetween(today, toLocalDate(raceDate)) / DAYS_PER_WEEK);
+    const typicalWeekCount = TYPICAL_TRAINING_WEEKS[raceDistanceM];
+    return weekCount < typicalWeekCount
+      ? t('profile.goal.raceDateWarning', { weekCount, typicalWeekCount })
+      : t('profile.goal.raceDateHint');
   }
 
   return (
@@ -90,7 +99,7 @@ export function RaceGoalFields({ control, units, storedGoal }) {
         name="raceDate"
         isOptional
         label={t('profile.goal.raceDate')}
-        hint={t('profile.goal.raceDateHint')}
+        hint={formatRaceDateHint(values)}
         minimumDate={parseLocalDate(getEarliestTargetDate(today))}
         validate={validateRaceDate}
       />
