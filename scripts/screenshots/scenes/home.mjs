@@ -99,7 +99,15 @@ export const scenes = [
       await pressControl('Delete the weigh-in');
       await captureScreen('home-weigh-in-error');
 
-      await relaunch(driver, { statements: ["UPDATE Goal SET targetDate = '2027-03-14'"] });
+      await enterText('Weight', '87.4');
+      await captureScreen('home-weigh-in-change');
+      await pressControl('Save');
+      await driver.waitForText('Goal achieved');
+      await captureScreen('home-weight-reached');
+
+      await relaunch(driver, {
+        statements: ["UPDATE Goal SET targetDate = '2027-03-14', targetLossKg = 8"],
+      });
       await captureScreen('home-weight-overdue');
       await pressControl('Pick a new date');
       await captureScreen('home-new-date-sheet');

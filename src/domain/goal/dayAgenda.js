@@ -1,11 +1,7 @@
-import { isRaceDay, isRaceWeek } from './raceGoal';
-
-// GPS can measure a race short, and a warm-up must not count as the race.
-const MIN_RACE_DISTANCE_RATIO = 0.9;
+import { findRaceRun, isRaceDay, isRaceWeek } from './raceGoal';
 
 function getRaceDayAgenda(goal, todayRuns) {
-  const minDistanceM = goal.raceDistanceM * MIN_RACE_DISTANCE_RATIO;
-  const run = todayRuns.find(({ distanceM }) => distanceM >= minDistanceM);
+  const run = findRaceRun(goal, todayRuns);
   return run ? { kind: 'raceDone', run } : { kind: 'race' };
 }
 
@@ -28,7 +24,7 @@ function findNextEvent({ goal, plannedWorkouts, today }) {
  * - `{ kind: 'race' }`
  * - `{ kind: 'raceDone', run }`
  * - `{ kind: 'workout', workout, partialRun }`, where partialRun was too short to complete it
- * - `{ kind: 'done', workout, run, nextEvent }`, where `workout` is null for a rest day's run
+ * - `{ kind: 'done', workout, run, runCount, nextEvent }`, where `workout` is null on a rest day
  * - `{ kind: 'rest', nextEvent }`
  */
 export function getDayAgenda({ goal, week: { workouts }, weekRuns, today }) {
@@ -36,7 +32,10 @@ export function getDayAgenda({ goal, week: { workouts }, weekRuns, today }) {
   if (isRaceDay(goal, today)) return getRaceDayAgenda(goal, todayRuns);
 
   const plannedWorkouts = workouts.filter(({ state }) => state === 'planned');
-  const workout = plannedWorkouts.find(({ localDate }) => localDate === today);
+  // A workout in progress can be yesterday's, when its run crosses midnight.
+  const workout =
+    plannedWorkouts.find(({ isInProgress }) => isInProgress) ??
+    plannedWorkouts.find(({ localDate }) => localDate === today);
   if (workout) {
     const partialRun = todayRuns.findLast((run) => run.plannedWorkoutId === workout.id) ?? null;
     return { kind: 'workout', workout, partialRun };
@@ -47,5 +46,5 @@ export function getDayAgenda({ goal, week: { workouts }, weekRuns, today }) {
 
   const doneWorkout = workouts.findLast(({ localDate }) => localDate === today) ?? null;
   const run = todayRuns.find(({ id }) => id === doneWorkout?.runId) ?? todayRuns.at(-1);
-  return { kind: 'done', workout: doneWorkout, run, nextEvent };
+  return { kind: 'done', workout: doneWorkout, run, runCount: todayRuns.length, nextEvent };
 }

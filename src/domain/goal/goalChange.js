@@ -1,4 +1,4 @@
-import { countDaysToRace } from './raceGoal';
+import { isRaceOver } from './raceGoal';
 
 const TARGET_PROPERTIES = { weight: ['targetLossKg'], race: ['raceDistanceM', 'targetTimeSec'] };
 
@@ -16,6 +16,5 @@ export function continuesGoal(currentGoal, newGoal) {
 
 /** A weight goal past its date is not finished: a new date continues it. */
 export function isGoalFinished(goal, today) {
-  const daysToRace = countDaysToRace(goal, today);
-  return goal.status === 'achieved' || (daysToRace !== null && daysToRace < 0);
+  return goal.status === 'achieved' || isRaceOver(goal, today);
 }

@@ -1,5 +1,5 @@
 import { calculateDailyMeanKcal } from '@/domain/goal/calorieTargets';
-import { countDaysToRace } from '@/domain/goal/raceGoal';
+import { countDaysToRace, findRaceRun, isRaceOver } from '@/domain/goal/raceGoal';
 import { buildPrediction } from '@/domain/goal/racePrediction';
 import {
   calculateKcalPerKm,
@@ -10,6 +10,7 @@ import { getPredictionRange } from '@/domain/prediction';
 import { loadTrainingSpeeds } from '@/services/plan/loadTrainingSpeeds';
 import { selectGoalEffort } from '@/storage/bestEffortRepository';
 import { selectBaseline } from '@/storage/profileRepository';
+import { selectRunsInRange } from '@/storage/runRepository';
 import {
   selectEasyRunTotals,
   selectQualifyingRuns,
@@ -22,11 +23,17 @@ async function loadWeightProgress(connection, { goal, week, profile, today }) {
   const { easyKmh } = await loadTrainingSpeeds(connection);
   return calculateWeightProgress({
     goal,
+    weightKg: profile.weightKg,
     burnedKcal,
     kcalPerKm: calculateKcalPerKm({ easyRunTotals, easyKmh, profile }),
     dailyKcal: calculateDailyMeanKcal(week, profile),
     today,
   });
+}
+
+async function loadRaceRun(connection, goal) {
+  const raceDay = { fromDate: goal.targetDate, toDate: goal.targetDate };
+  return findRaceRun(goal, await selectRunsInRange(connection, raceDay));
 }
 
 async function loadRaceProgress(connection, { goal, today }) {
@@ -35,6 +42,7 @@ async function loadRaceProgress(connection, { goal, today }) {
   return {
     prediction: buildPrediction(qualifyingRuns, recent5kSec),
     goalEffort: goal.status === 'achieved' ? await selectGoalEffort(connection, goal) : null,
+    raceRun: isRaceOver(goal, today) ? await loadRaceRun(connection, goal) : null,
     daysToRace: countDaysToRace(goal, today),
   };
 }

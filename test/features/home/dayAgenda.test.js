@@ -49,10 +49,28 @@ describe("today's workout", () => {
     expect(screen.getByRole('button', { name: 'Back to your run' })).toBeOnTheScreen();
   });
 
+  it('stays after midnight while its run is in progress', async () => {
+    const app = await renderHomeAt('2027-03-15T23:59');
+    const { id: workoutId } = await findWorkout(app, 'easy');
+    await app.act(() => startTreadmillRun(app, { workoutId }));
+
+    await app.advanceClock(90);
+
+    expect(screen.getByRole('button', { name: 'Back to your run' })).toBeOnTheScreen();
+  });
+
   it('says why a run under 70% left it open', async () => {
     await renderHome({ arrange: (app) => addPastRun(app, { distanceM: 2000 }) });
 
     expect(screen.getByText(/^Your 2.00 km counts for the week/)).toBeOnTheScreen();
+  });
+
+  it('says that its figures are those of one of two runs', async () => {
+    const app = await renderHome({ arrange: addPastRun });
+
+    await app.act(() => addPastRun(app, { distanceM: 2000 }));
+
+    expect(screen.getByText('Done today · 1 of 2 runs')).toBeOnTheScreen();
   });
 
   it('links to the run once it is done', async () => {

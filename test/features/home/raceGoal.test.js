@@ -103,6 +103,23 @@ describe('sub-2:00 half marathon on 4 April', () => {
     expect(screen.getByText(/^You ran 1:58:13 on 4 April/)).toBeOnTheScreen();
   });
 
+  it('shows the finish time of a slower race once it is over', async () => {
+    const app = await renderHomeAt('2027-04-05T07:00');
+    const race = { startedAt: '2027-04-04T09:00', distanceM: 21200, durationSec: 7650 };
+
+    await app.act(() => addPastRun(app, race));
+
+    expect(screen.getByRole('heading', { name: 'You finished in 2:07:30' })).toBeOnTheScreen();
+  });
+
+  it('shows no gap to the goal once it is over', async () => {
+    const app = await renderHomeAt('2027-04-05T07:00');
+
+    await app.act(() => addPastRun(app));
+
+    expect(screen.queryByText(/(over|under) goal/)).not.toBeOnTheScreen();
+  });
+
   it('offers a new goal after race day', async () => {
     await renderHomeAt('2027-04-05T07:00');
 

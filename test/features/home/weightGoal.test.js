@@ -4,7 +4,7 @@ import { addPastRun } from '@test/helpers/addPastRun';
 import { WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
 import { setLocalTime } from '@test/helpers/planScenarios';
 import { renderOnboardedApp } from '@test/helpers/renderApp';
-import { pickDate, pressButton } from '@test/helpers/userActions';
+import { enterText, pickDate, pressButton, selectOption } from '@test/helpers/userActions';
 
 const RUN_OF_4641_KCAL = { distanceM: 60000, durationSec: 21600 };
 
@@ -91,5 +91,37 @@ describe('weight goal whose date has passed', () => {
     await saveTargetDate(localDate);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
+  });
+});
+
+describe('weight goal whose target weight has been logged', () => {
+  function renderReachedGoal(localTime = '2027-06-01T07:00') {
+    return renderOnboardedApp({
+      goal: WEIGHT_GOAL,
+      async arrange(app) {
+        setLocalTime(app, localTime);
+        await app.services.goal.logWeight({ localDate: '2027-06-01', weightKg: 66 });
+      },
+    });
+  }
+
+  it.each([
+    ['before', '2027-06-01T07:00'],
+    ['after', '2027-07-01T07:00'],
+  ])('shows as achieved %s its date', async (_, localTime) => {
+    await renderReachedGoal(localTime);
+
+    expect(screen.getByText(/^You've reached your target weight/)).toBeOnTheScreen();
+  });
+
+  it('is replaced by a new goal with the same loss', async () => {
+    await renderReachedGoal();
+    await pressButton('Set a new goal');
+    await selectOption('Lose weight');
+    await enterText('Weight to lose', '4');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Target 62.0 kg')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { useServiceQuery } from '@/shared/hooks/useServiceQuery';
 
 async function loadEditableGoal(services) {
   const { goal, goalProgress, today } = await services.goal.getOverview();
-  if (isGoalFinished(goal, today)) return null;
+  if (isGoalFinished(goal, today) || goalProgress.state === 'weightReached') return null;
   return { ...goal, remainingLossKg: goalProgress.remainingLossKg };
 }
 

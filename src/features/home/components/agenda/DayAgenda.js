@@ -6,7 +6,7 @@ import { WorkoutPanel } from './WorkoutPanel';
 
 /** The first panel of Home. `agenda` is a result of getDayAgenda. */
 export function DayAgenda({ agenda, goal }) {
-  const { kind, workout, partialRun, run, nextEvent } = agenda;
+  const { kind, workout, partialRun, run, runCount, nextEvent } = agenda;
   if (kind === 'workout') return <WorkoutPanel workout={workout} partialRun={partialRun} />;
   if (kind === 'race') return <RaceDayPanel goal={goal} />;
   if (kind === 'raceDone') return <FinishedRunPanel run={run} raceDistanceM={goal.raceDistanceM} />;
@@ -14,7 +14,7 @@ export function DayAgenda({ agenda, goal }) {
   const nextEventRow = <NextEventRow nextEvent={nextEvent} goal={goal} />;
   if (kind === 'rest') return <RestDayPanel>{nextEventRow}</RestDayPanel>;
   return (
-    <FinishedRunPanel run={run} workout={workout}>
+    <FinishedRunPanel run={run} runCount={runCount} workout={workout}>
       {nextEventRow}
     </FinishedRunPanel>
   );

@@ -12,8 +12,8 @@ import { formatRaceName, formatWorkoutTitle } from '@/shared/utils/formatWorkout
 import { PanelHeader } from '../PanelHeader';
 import { PanelSection, SectionedPanel } from '../SectionedPanel';
 
-/** Shows today's `run`, titled by raceDistanceM, by its `workout`, or else as a free run. */
-export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
+/** Shows one of today's runCount runs, titled by raceDistanceM, its `workout`, or as a free run. */
+export function FinishedRunPanel({ run, runCount = 1, workout, raceDistanceM, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { units } = useProfile();
@@ -39,7 +39,7 @@ export function FinishedRunPanel({ run, workout, raceDistanceM, children }) {
         <PanelHeader
           icon={Check}
           accent={colors.positive}
-          label={t('home.finishedRun.label')}
+          label={t('home.finishedRun.label', { count: runCount })}
           title={formatTitle()}
         />
         <MetricRow metrics={metrics} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isRaceOver } from '@/domain/goal/raceGoal';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { AppText } from '@/shared/components/AppText';
 import { GoalGapTag } from '@/shared/components/GoalGapTag';
@@ -42,7 +43,9 @@ export function PredictionSummary({ goal, prediction }) {
         <LabelRow
           label={isHalfGoal ? t('home.prediction.halfLabel') : t('home.prediction.fullLabel')}
         >
-          <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />
+          {!isRaceOver(goal, today) && (
+            <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />
+          )}
         </LabelRow>
         <View style={styles.times}>
           <AppText variant="figureLarge">{formatDuration(predictedSec)}</AppText>

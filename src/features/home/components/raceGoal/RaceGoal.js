@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
+import { isRaceOver } from '@/domain/goal/raceGoal';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme/tokens';
 import { formatDate, formatDayAndMonth } from '@/shared/utils/formatDate';
@@ -13,7 +14,7 @@ import { SectionedPanel } from '../SectionedPanel';
 import { PredictionPrompt } from './PredictionPrompt';
 import { PredictionSummary } from './PredictionSummary';
 
-function RaceOutcome({ goal, goalEffort, daysToRace }) {
+function RaceOutcome({ goal, goalEffort, raceRun }) {
   const { t } = useTranslation();
   const today = useToday();
 
@@ -28,13 +29,17 @@ function RaceOutcome({ goal, goalEffort, daysToRace }) {
       />
     );
   }
-  if (daysToRace === null || daysToRace >= 0) return null;
+  if (!isRaceOver(goal, today)) return null;
   return (
     <GoalOutcomePanel
       icon={Flag}
       accent={colors.brand}
       label={t('home.raceGoal.over.label', { date: formatDayAndMonth(goal.targetDate, today) })}
-      title={t('home.raceGoal.over.title')}
+      title={
+        raceRun
+          ? t('home.raceGoal.over.result', { time: formatDuration(raceRun.durationSec) })
+          : t('home.raceGoal.over.title')
+      }
       description={t('home.raceGoal.over.description')}
     />
   );
@@ -53,10 +58,10 @@ function RaceCountdown({ raceDate, daysToRace }) {
   );
 }
 
-export function RaceGoal({ goal, progress: { prediction, goalEffort, daysToRace } }) {
+export function RaceGoal({ goal, progress: { prediction, goalEffort, raceRun, daysToRace } }) {
   return (
     <>
-      <RaceOutcome goal={goal} goalEffort={goalEffort} daysToRace={daysToRace} />
+      <RaceOutcome goal={goal} goalEffort={goalEffort} raceRun={raceRun} />
       <SectionedPanel>
         {prediction ? (
           <PredictionSummary goal={goal} prediction={prediction} />

@@ -11,12 +11,11 @@ import { formatCalories, formatDistance, formatNumber } from '@/shared/utils/for
 
 import { PanelSection, SectionedPanel } from '../SectionedPanel';
 import { DateProjection } from './DateProjection';
-import { WeighInRow } from './WeighInRow';
 
 // A long distance is an estimate, so only a short one gets a decimal.
 const MAX_DISTANCE_WITH_DECIMAL_M = 20000;
 
-export function DistanceLeftPanel({ goal, progress }) {
+export function DistanceLeftPanel({ goal, progress, children }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const { remainingDistanceM, burnedKcal, targetKcal } = progress;
@@ -40,7 +39,7 @@ export function DistanceLeftPanel({ goal, progress }) {
         </AppText>
         <DateProjection goal={goal} progress={progress} />
       </PanelSection>
-      <WeighInRow goal={goal} />
+      {children}
     </SectionedPanel>
   );
 }

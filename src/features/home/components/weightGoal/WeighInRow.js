@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,14 +7,12 @@ import { AppText } from '@/shared/components/AppText';
 import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { formatWeight } from '@/shared/utils/formatQuantity';
-import { WeighInSheet } from '@/shared/weight/WeighInSheet';
 
 import { PanelSection } from '../SectionedPanel';
 
-export function WeighInRow({ goal }) {
+export function WeighInRow({ goal, onLogWeight }) {
   const { t } = useTranslation();
   const { units, weightKg } = useProfile();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const targetWeight = formatWeight(getTargetWeightKg(goal), units).text;
 
   return (
@@ -28,9 +25,8 @@ export function WeighInRow({ goal }) {
         variant="outlined"
         size="minimum"
         label={t('weight.logWeight')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={onLogWeight}
       />
-      <WeighInSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </PanelSection>
   );
 }

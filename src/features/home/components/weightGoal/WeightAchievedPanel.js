@@ -5,20 +5,20 @@ import { formatWeightLoss } from '@/shared/utils/formatGoal';
 import { formatCalories } from '@/shared/utils/formatQuantity';
 
 import { GoalAchievedPanel } from '../GoalAchievedPanel';
-import { WeighInRow } from './WeighInRow';
 
-export function WeightAchievedPanel({ goal, progress }) {
+/** progress.state says what reached the goal: the runs ('achieved') or a weigh-in ('weightReached'). */
+export function WeightAchievedPanel({ goal, progress, children }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   return (
     <GoalAchievedPanel
       goal={goal}
-      description={t('home.weightGoal.achieved', {
+      description={t(`home.weightGoal.outcomes.${progress.state}`, {
         calories: formatCalories(progress.burnedKcal).text,
         loss: formatWeightLoss(progress.burnedLossKg, units),
       })}
     >
-      <WeighInRow goal={goal} />
+      {children}
     </GoalAchievedPanel>
   );
 }

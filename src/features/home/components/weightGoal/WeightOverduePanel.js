@@ -9,10 +9,9 @@ import { formatWeightLoss } from '@/shared/utils/formatGoal';
 import { formatCalories } from '@/shared/utils/formatQuantity';
 
 import { GoalOutcomePanel } from '../GoalOutcomePanel';
-import { WeighInRow } from './WeighInRow';
 
 /** Shows what a weight goal has reached once its date has passed, and offers a new date. */
-export function WeightOverduePanel({ goal, progress, onPickDate }) {
+export function WeightOverduePanel({ goal, progress, onPickDate, children }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const date = formatDayAndMonth(goal.targetDate, useToday());
@@ -30,7 +29,7 @@ export function WeightOverduePanel({ goal, progress, onPickDate }) {
       })}
       primaryAction={{ label: t('home.newDate.title'), onPress: onPickDate }}
     >
-      <WeighInRow goal={goal} />
+      {children}
     </GoalOutcomePanel>
   );
 }
