@@ -1,9 +1,8 @@
-import { getSpeedName } from '@/domain/plan/trainingSpeeds';
-import { calculateSpeedKmh, roundToTreadmillSpeed } from '@/domain/speed';
+import { calculateSpeedKmh } from '@/domain/speed';
 
 import { interpolateDistanceM } from './timeline';
 
-function wasStepRun(stepRow) {
+export function wasStepRun(stepRow) {
   return stepRow.endSec > stepRow.startSec;
 }
 
@@ -23,31 +22,4 @@ export function calculateStepResults({ plannedSteps, stepRows, timeline }) {
     const stepRow = stepRows.find((row) => row.stepIndex === stepIndex && wasStepRun(row));
     return { planned, actual: stepRow ? measureStep(stepRow, timeline) : null };
   });
-}
-
-/**
- * Returns `{ kind, plannedSpeedKmh, speedKmh }` for each kind of step that last ended at a
- * treadmill speed other than the planned one. A 5K test is excluded: its time sets the speeds.
- */
-export function findSpeedChanges({ plannedSteps, stepRows, segments }) {
-  const lastSpeedsByKind = new Map();
-  for (const { stepIndex, endSec } of stepRows.filter(wasStepRun)) {
-    const { kind, speedKmh: plannedSpeedKmh } = plannedSteps[stepIndex];
-    const { speedKmh } = segments.findLast((segment) => segment.startSec < endSec);
-    lastSpeedsByKind.set(kind, { kind, plannedSpeedKmh, speedKmh });
-  }
-  return [...lastSpeedsByKind.values()].filter(
-    ({ kind, plannedSpeedKmh, speedKmh }) => kind !== 'bestEffort' && speedKmh !== plannedSpeedKmh,
-  );
-}
-
-/** A change can be kept while the plan still prescribes the speed that the runner changed. */
-export function canKeepSpeedChange(
-  { kind, plannedSpeedKmh },
-  { trainingSpeeds, workoutType, units },
-) {
-  const trainingSpeedKmh = trainingSpeeds[getSpeedName(kind, workoutType)];
-  return (
-    roundToTreadmillSpeed(trainingSpeedKmh, units) === roundToTreadmillSpeed(plannedSpeedKmh, units)
-  );
 }

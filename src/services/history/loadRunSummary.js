@@ -1,9 +1,6 @@
+import { canKeepSpeedChange, findSpeedChanges } from '@/domain/history/speedChanges';
 import { calculateSplits } from '@/domain/history/splits';
-import {
-  calculateStepResults,
-  canKeepSpeedChange,
-  findSpeedChanges,
-} from '@/domain/history/stepResults';
+import { calculateStepResults } from '@/domain/history/stepResults';
 import { buildTreadmillTimeline } from '@/domain/history/timeline';
 import { loadTrainingSpeeds } from '@/services/plan/loadTrainingSpeeds';
 import { selectWorkout } from '@/storage/plannedWorkoutRepository';

@@ -3,14 +3,10 @@ import fc from 'fast-check';
 import { findBestEfforts } from '@/domain/history/records';
 import { buildTreadmillTimeline, interpolateElapsedSec } from '@/domain/history/timeline';
 import { sumSegmentDistanceM } from '@/domain/segments';
-import { buildTimeline } from '@test/helpers/buildTimeline';
+import { buildMinuteSegments, buildTimeline } from '@test/helpers/buildTimeline';
 
 function buildMinuteTimeline(speedsKmh) {
-  const segments = speedsKmh.map((speedKmh, minuteIndex) => ({
-    startSec: minuteIndex * 60,
-    endSec: (minuteIndex + 1) * 60,
-    speedKmh,
-  }));
+  const segments = buildMinuteSegments(speedsKmh);
   return buildTreadmillTimeline({ distanceM: sumSegmentDistanceM(segments) }, segments);
 }
 
