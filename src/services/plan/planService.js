@@ -1,8 +1,8 @@
 import { selectWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectCurrentWeek, selectWeek } from '@/storage/planWeekRepository';
 
+import { keepStepSpeeds } from './changeSpeeds';
 import { closeDueWeeks, findDueWeek } from './closeWeeks';
-import { keepStepSpeeds } from './keepStepSpeeds';
 import { loadTrainingSpeeds } from './loadTrainingSpeeds';
 import { moveWorkout } from './moveWorkout';
 import { keepLastWeekDistance } from './rebuildWeek';

@@ -1,6 +1,7 @@
 import { addLocalDays, DAYS_PER_WEEK, getWeekStart } from '@/domain/calendar';
 import { selectWeek } from '@/storage/planWeekRepository';
 
+import { correctReferenceSpeed } from './changeSpeeds';
 import { closeDueWeeks } from './closeWeeks';
 import { rebuildAfterRunChange } from './rebuildWeek';
 import { updateWeekProgress } from './updateWeekProgress';
@@ -12,6 +13,7 @@ export async function reconcilePlan(transaction, { localDate, today }) {
 
   const nextWeek = await selectWeek(transaction, addLocalDays(weekStart, DAYS_PER_WEEK));
   if (nextWeek?.state === 'current') await rebuildAfterRunChange(transaction, nextWeek);
+  await correctReferenceSpeed(transaction);
 
   await closeDueWeeks(transaction, today);
 }

@@ -31,6 +31,18 @@ describe('a 5 km run in 25:00', () => {
   });
 });
 
+describe("deleting the run that set this week's speeds", () => {
+  it('lowers the speeds of the undone workouts', async () => {
+    const app = await launchTwentyKmPlan();
+    const runId = await recordTreadmillRun(app, { speedKmh: 12, durationSec: 1500 });
+    await closeWeeksAt(app, '2027-03-29T07:00');
+
+    await app.services.history.deleteRun(runId);
+
+    expect(await findWorkout(app, 'easy')).toMatchObject({ speedKmh: 8 });
+  });
+});
+
 describe('keepStepSpeeds', () => {
   it("changes that kind of step in this week's undone workouts only", async () => {
     const app = await launchTwentyKmPlan();

@@ -1,3 +1,4 @@
+import { addLocalDays } from '@/domain/calendar';
 import { sumTargetDistanceM } from '@/domain/plan/planDistance';
 import { getSpeedName } from '@/domain/plan/trainingSpeeds';
 import { rebuildWithinLimits } from '@/domain/plan/workoutLimits';
@@ -6,6 +7,7 @@ import { upsertKeptSpeed } from '@/storage/keptSpeedRepository';
 import { updateWorkout } from '@/storage/plannedWorkoutRepository';
 import { selectCurrentWeek, updateWeek } from '@/storage/planWeekRepository';
 
+import { loadPlanInputs } from './loadPlanInputs';
 import { loadTrainingSpeeds } from './loadTrainingSpeeds';
 
 async function applyTrainingSpeeds(transaction, week) {
@@ -28,5 +30,16 @@ export async function keepStepSpeeds(transaction, { stepSpeeds, workoutType }) {
       referenceSpeedKmh: week.referenceSpeedKmh,
     });
   }
+  await applyTrainingSpeeds(transaction, week);
+}
+
+/** Lowers the open workouts' speeds if the run that set them has been corrected or deleted. */
+export async function correctReferenceSpeed(transaction) {
+  const week = await selectCurrentWeek(transaction);
+  // A week is built from the runs up to its startDay, or else up to the previous Sunday.
+  const lastRunDate = addLocalDays(week.weekStart, week.startDay ?? -1);
+  const { referenceSpeedKmh } = await loadPlanInputs(transaction, lastRunDate);
+  if (referenceSpeedKmh >= week.referenceSpeedKmh) return;
+  await updateWeek(transaction, week.id, { referenceSpeedKmh });
   await applyTrainingSpeeds(transaction, week);
 }
