@@ -140,7 +140,6 @@ export function buildNextWeek(inputs, previousWeek, { keepsDistance = false } = 
     continuousRunMin: calculateNextContinuousRunMin(previousWeek, inputs.baseline),
   });
 
-  if (week.fullDistanceM > volume.distanceM) return { ...week, volumeReason: 'floor' };
-  const isAtCeiling = week.phase === 'build' && week.fullDistanceM < volume.distanceM;
-  return isAtCeiling ? { ...week, volumeReason: 'ceiling' } : week;
+  if (week.phase !== 'build' || week.fullDistanceM === volume.distanceM) return week;
+  return { ...week, volumeReason: week.fullDistanceM > volume.distanceM ? 'floor' : 'ceiling' };
 }

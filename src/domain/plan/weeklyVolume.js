@@ -13,6 +13,7 @@ import { SECONDS_PER_MINUTE } from '@/domain/units';
 
 import { reachesTarget } from './matchRuns';
 import { roundPlanDistance } from './planDistance';
+import { isWorkoutOpen } from './workoutState';
 
 const FIRST_WEEK_LIMITS_M = { min: 15000, max: 60000 };
 const GROWTH_FACTOR = 1.1;
@@ -64,8 +65,8 @@ export function getPreTaperDistanceM({ phase, basisDistanceM, fullDistanceM }) {
 export function canKeepLastWeekDistance(week) {
   return (
     week.state === 'current' &&
-    week.phase === 'build' &&
     SHRINKING_REASONS.includes(week.volumeReason) &&
-    week.fullDistanceM < week.previousFullDistanceM
+    week.fullDistanceM < week.previousFullDistanceM &&
+    week.workouts.some(isWorkoutOpen)
   );
 }

@@ -79,10 +79,10 @@ describe('the weekly rule', () => {
 describe('canKeepLastWeekDistance', () => {
   const shrunkWeek = {
     state: 'current',
-    phase: 'build',
     volumeReason: 'belowPlan',
     fullDistanceM: 11000,
     previousFullDistanceM: 20000,
+    workouts: [{ state: 'planned' }],
   };
 
   it.each([
@@ -90,7 +90,8 @@ describe('canKeepLastWeekDistance', () => {
     ['after a week without a run', { volumeReason: 'noRuns' }, true],
     ['that grew', { fullDistanceM: 22000 }, false],
     ['that the ceiling shrank', { volumeReason: 'ceiling' }, false],
-    ['in a taper', { phase: 'taper', volumeReason: 'floor' }, false],
+    ['in a taper', { volumeReason: 'taper' }, false],
+    ['whose workouts are done', { workouts: [{ state: 'done' }] }, false],
     ['that is closed', { state: 'closed' }, false],
   ])('for a week %s (%j) returns %s', (_description, overrides, expected) => {
     expect(canKeepLastWeekDistance({ ...shrunkWeek, ...overrides })).toBe(expected);

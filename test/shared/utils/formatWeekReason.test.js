@@ -21,14 +21,14 @@ describe('formatWeekReason', () => {
     ['overshoot', 'You ran 40.0 km last week, far more than planned, so this week is 80% of that.'],
     ['noRuns', "You didn't run last week, so this week is 80% of its 40.0 km."],
     ['kept', "You chose to stay at last week's level of 40.0 km."],
-    ['floor', "The plan's lightest week: one short workout to keep you moving."],
+    ['floor', 'You ran very little last week, so this week is one short workout.'],
     [
       'ceiling',
       'Your workouts are as long as they can safely be, so the distance levels off here.',
     ],
-    ['taper', 'Tapering to 50% of your usual 40.0 km, to reach race day fresh.'],
-    ['race', 'Race week: 50% of your usual 40.0 km, not counting the race.'],
-    ['recovery', 'A recovery week at 50% of your usual 40.0 km.'],
+    ['taper', "Tapering to 50% of a full week's 40.0 km, to reach race day fresh."],
+    ['race', "Race week: 50% of a full week's 40.0 km, not counting the race."],
+    ['recovery', "A recovery week at 50% of a full week's 40.0 km."],
   ])('explains the volumeReason %s', (volumeReason, expectedText) => {
     expect(formatWeekReason({ ...WEEK, volumeReason }, 'km')).toBe(expectedText);
   });
