@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { findWorkout, recordEasyRun, setLocalTime } from '@test/helpers/planScenarios';
+import {
+  findWorkout,
+  recordEasyRun,
+  restartTwentyKmPlan,
+  setLocalTime,
+} from '@test/helpers/planScenarios';
 import { startTreadmillRun } from '@test/helpers/recordRun';
 import { renderPlanTab } from '@test/helpers/renderPlanTab';
 import { pressButton } from '@test/helpers/userActions';
@@ -77,7 +82,7 @@ describe('Workout Detail', () => {
     const app = await renderIntervalWorkout();
     setLocalTime(app, '2027-03-21T07:00');
 
-    await app.act(app.services.plan.restartVolume);
+    await app.act(() => restartTwentyKmPlan(app));
 
     expect(screen.getByRole('heading', { name: 'Your plan has changed' })).toBeOnTheScreen();
   });
