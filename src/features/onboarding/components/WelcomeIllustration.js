@@ -60,7 +60,7 @@ export function WelcomeIllustration() {
 
 const styles = StyleSheet.create({
   illustration: { flexGrow: 1, justifyContent: 'flex-end', gap: space.tiny },
-  profile: { flexGrow: 1, minHeight: 96, maxHeight: 300 },
+  profile: { flexGrow: 1, minHeight: 96, maxHeight: 380 },
   // Positioned absolutely, because percentage heights need a parent with a definite height.
   bars: {
     position: 'absolute',

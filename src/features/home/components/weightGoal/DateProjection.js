@@ -7,6 +7,7 @@ import { useToday } from '@/shared/hooks/useToday';
 import { colors, radii, space } from '@/shared/theme/tokens';
 import { formatDayAndMonth } from '@/shared/utils/formatDate';
 import { formatWeightLoss } from '@/shared/utils/formatGoal';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
 
 function DateTile({ label, localDate, color }) {
   const date = formatDayAndMonth(localDate, useToday());
@@ -25,6 +26,7 @@ export function DateProjection({ goal, progress: { projectedDate, projectedLossK
   const { t } = useTranslation();
   const { units } = useProfile();
   const isOnSchedule = projectedDate <= goal.targetDate;
+  const loss = preventBreaksAfterNumbers(formatWeightLoss(projectedLossKg, units));
   return (
     <>
       <View style={styles.row}>
@@ -38,7 +40,7 @@ export function DateProjection({ goal, progress: { projectedDate, projectedLossK
       <AppText variant="note">
         {isOnSchedule
           ? t('home.weightGoal.onSchedule')
-          : t('home.weightGoal.behindSchedule', { loss: formatWeightLoss(projectedLossKg, units) })}
+          : t('home.weightGoal.behindSchedule', { loss })}
       </AppText>
     </>
   );

@@ -7,6 +7,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { formatWeight } from '@/shared/utils/formatQuantity';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
 
 import { PanelSection } from '../SectionedPanel';
 
@@ -19,7 +20,9 @@ export function WeighInRow({ goal, onLogWeight }) {
     <PanelSection isFooter>
       <View accessible style={styles.weights}>
         <Metric {...formatWeight(weightKg, units)} />
-        <AppText variant="caption">{t('home.weightGoal.targetWeight', { targetWeight })}</AppText>
+        <AppText variant="caption">
+          {preventBreaksAfterNumbers(t('home.weightGoal.targetWeight', { targetWeight }))}
+        </AppText>
       </View>
       <ActionButton
         variant="outlined"
