@@ -6,7 +6,7 @@ import { enterText, flushUpdates, pressButton, selectOption } from './userAction
 
 const HOLD_DURATION_MS = 1000;
 
-async function openFreeRunSetup() {
+export async function openFreeRunSetup() {
   await pressButton('New run');
   await pressButton(/^Free run/);
 }

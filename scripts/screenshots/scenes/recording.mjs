@@ -21,6 +21,21 @@ export const scenes = [
     },
   },
   {
+    name: 'run-setup-unavailable',
+    scenario: 'beginner',
+    expectedError: /no such table/,
+    async run({ pressControl, callControl, waitForText, captureScreen }) {
+      await waitForText('No runs yet');
+      await callControl('setBreakpoint', 'SELECT');
+      await pressControl('Start');
+      await captureScreen('run-setup-loading');
+      await callControl('queryDatabase', 'DROP TABLE PlannedWorkout');
+      await callControl('setBreakpoint', null);
+      await waitForText("Couldn't load this");
+      await captureScreen('run-setup-error');
+    },
+  },
+  {
     name: 'run-setup-outdoor',
     scenario: 'race-goal',
     async run(driver) {

@@ -18,6 +18,7 @@ export function useRunSetup({ workout, trainingSpeeds }) {
 
   return {
     workout,
+    trainingSpeeds,
     mode,
     settings,
     isGuided: workout !== null && customSettings === null,

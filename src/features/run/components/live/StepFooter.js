@@ -8,45 +8,41 @@ import { Touchable } from '@/shared/components/Touchable';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServices } from '@/shared/hooks/useServices';
 import { colors, iconSizes, radii, space, touchSizes } from '@/shared/theme/tokens';
-import { formatPace, formatSpeed } from '@/shared/utils/formatQuantity';
+import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
+
+import { formatStepSpeed } from '../../utils/formatStepSpeed';
 
 const SKIP_HIT_SLOP = { top: touchSizes.running - touchSizes.minimum };
 
-function StepTarget({ caption, quantity, isLarge }) {
+function StepTarget({ caption, step, isLarge }) {
+  const { units } = useProfile();
+  const mode = useLiveRun((run) => run.mode);
   return (
     <AppText variant={isLarge ? 'button' : 'noteStrong'}>
       <AppText variant="note">{`${caption} `}</AppText>
-      {`${quantity.value}\u00A0${quantity.unit}`}
+      {preventBreaksAfterNumbers(formatStepSpeed(step, { mode, units }).text)}
     </AppText>
   );
 }
 
-/** The next step and Skip. Outdoors, steps have a pace instead of a speed, and `step` shows its own. */
+/** The next step and Skip. Outdoors, where no speed control shows it, also the target of `step`. */
 export function StepFooter({ step, isCompact }) {
   const { t } = useTranslation();
-  const { units } = useProfile();
   const { recorder } = useServices();
   const isOutdoor = useLiveRun((run) => run.mode === 'outdoor');
   const nextStep = useLiveRun((run) => run.guidance.nextStep);
-  const formatTarget = isOutdoor ? formatPace : formatSpeed;
 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        {isOutdoor && (
-          <StepTarget
-            isLarge
-            caption={t('run.guidance.target')}
-            quantity={formatTarget(step.speedKmh, units)}
-          />
-        )}
+        {isOutdoor && <StepTarget isLarge caption={t('run.guidance.target')} step={step} />}
         {nextStep ? (
           <StepTarget
             isLarge={!isOutdoor && !isCompact}
             caption={t('run.guidance.next', {
               step: t(`workout.steps.${nextStep.kind}`).toLowerCase(),
             })}
-            quantity={formatTarget(nextStep.speedKmh, units)}
+            step={nextStep}
           />
         ) : (
           <AppText variant="note">{t('run.guidance.lastStep')}</AppText>

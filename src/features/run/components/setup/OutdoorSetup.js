@@ -7,19 +7,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CenteredMessage } from '@/shared/components/CenteredMessage';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
-import { LabelRow } from '@/shared/components/LabelRow';
-import { Panel } from '@/shared/components/Panel';
 import { QueryContent } from '@/shared/components/QueryContent';
-import { SpeedProfile } from '@/shared/components/workout/SpeedProfile';
-import { useProfile } from '@/shared/hooks/useProfile';
-import { colors, workoutColors } from '@/shared/theme/tokens';
-import { formatWorkoutTitle } from '@/shared/utils/formatWorkout';
+import { colors } from '@/shared/theme/tokens';
 
 import { BackgroundAccessPanel } from './BackgroundAccessPanel';
 import { RunEstimates } from './RunEstimates';
-import { RunSwitches } from './RunSwitches';
-
-const PROFILE_HEIGHT = 72;
+import { VoiceCuesSwitch } from './VoiceCuesSwitch';
+import { WorkoutPreview } from './WorkoutPreview';
 
 const MISSING_ACCESS_ICONS = {
   undetermined: MapPin,
@@ -40,17 +34,6 @@ function MissingAccessMessage({ status }) {
   );
 }
 
-function WorkoutPreview({ workout }) {
-  const { units } = useProfile();
-  const color = workoutColors[workout.type];
-  return (
-    <Panel>
-      <LabelRow label={formatWorkoutTitle(workout, units)} color={color} />
-      <SpeedProfile steps={workout.steps} color={color} height={PROFILE_HEIGHT} />
-    </Panel>
-  );
-}
-
 function RunPreview({ setup }) {
   const { t } = useTranslation();
   const messageProps = {
@@ -59,12 +42,12 @@ function RunPreview({ setup }) {
     title: t('run.location.granted.title'),
     description: t('run.location.granted.description'),
   };
-  if (!setup.isGuided) return <CenteredMessage {...messageProps} />;
+  if (!setup.workout) return <CenteredMessage {...messageProps} />;
   return (
     <>
+      <WorkoutPreview setup={setup} />
+      {setup.isGuided && <RunEstimates setup={setup} />}
       <IconRowPanel {...messageProps} />
-      <WorkoutPreview workout={setup.workout} />
-      <RunEstimates setup={setup} />
     </>
   );
 }
@@ -77,7 +60,7 @@ export function OutdoorSetup({ setup, locationAccess }) {
           <>
             <BackgroundAccessPanel locationAccess={locationAccess} />
             <RunPreview setup={setup} />
-            <RunSwitches setup={setup} />
+            <VoiceCuesSwitch />
           </>
         ) : (
           <MissingAccessMessage status={status} />

@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocationAccess } from '@/features/run/hooks/useLocationAccess';
 import { useRunSetup } from '@/features/run/hooks/useRunSetup';
@@ -8,6 +9,7 @@ import { OptionTabs } from '@/shared/components/OptionTabs';
 import { PageTitle } from '@/shared/components/PageTitle';
 import { Screen } from '@/shared/components/Screen';
 import { useProfile } from '@/shared/hooks/useProfile';
+import { space } from '@/shared/theme/tokens';
 import { formatDistance } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatText';
 
@@ -39,17 +41,23 @@ export function RunSetupForm({ topBar, workout, trainingSpeeds }) {
   return (
     <Screen topBar={topBar} footer={<SetupFooter setup={setup} locationAccess={locationAccess} />}>
       <PageTitle eyebrow={eyebrow} title={t('run.setup.title')} />
-      <OptionTabs
-        label={t('run.setup.mode')}
-        options={modeOptions}
-        value={setup.mode}
-        onChange={handleModeChange}
-      />
+      <View style={styles.modeTabs}>
+        <OptionTabs
+          label={t('run.setup.mode')}
+          options={modeOptions}
+          value={setup.mode}
+          onChange={handleModeChange}
+        />
+      </View>
       {setup.mode === 'treadmill' ? (
-        <TreadmillSetup setup={setup} trainingSpeeds={trainingSpeeds} />
+        <TreadmillSetup setup={setup} />
       ) : (
         <OutdoorSetup setup={setup} locationAccess={locationAccess} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  modeTabs: { marginBottom: space.medium },
+});

@@ -1,20 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/shared/theme/tokens';
+
 import { RunEstimates } from './RunEstimates';
-import { RunSwitches } from './RunSwitches';
 import { SpeedPresets } from './SpeedPresets';
+import { VoiceCuesSwitch } from './VoiceCuesSwitch';
+import { WorkoutPreview } from './WorkoutPreview';
 import { TreadmillControls } from '../treadmill/TreadmillControls';
 
-export function TreadmillSetup({ setup, trainingSpeeds }) {
+function WorkoutSettings({ setup }) {
   return (
     <>
-      <TreadmillControls {...setup.settings} onChange={setup.changeSettings}>
-        <SpeedPresets
-          trainingSpeeds={trainingSpeeds}
-          speedKmh={setup.settings.speedKmh}
-          onChange={(speedKmh) => setup.changeSettings({ speedKmh })}
-        />
-      </TreadmillControls>
-      <RunEstimates setup={setup} />
-      <RunSwitches setup={setup} />
+      <WorkoutPreview setup={setup} />
+      <TreadmillControls isCompact {...setup.settings} onChange={setup.changeSettings} />
     </>
   );
 }
+
+function FreeRunSettings({ setup: { settings, trainingSpeeds, changeSettings } }) {
+  return (
+    <TreadmillControls {...settings} onChange={changeSettings}>
+      <SpeedPresets
+        trainingSpeeds={trainingSpeeds}
+        speedKmh={settings.speedKmh}
+        onChange={(speedKmh) => changeSettings({ speedKmh })}
+      />
+    </TreadmillControls>
+  );
+}
+
+export function TreadmillSetup({ setup }) {
+  return (
+    <>
+      <View style={styles.settings}>
+        {setup.workout ? <WorkoutSettings setup={setup} /> : <FreeRunSettings setup={setup} />}
+      </View>
+      <RunEstimates setup={setup} />
+      <VoiceCuesSwitch />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { gap: space.stack, marginBottom: space.medium },
+});

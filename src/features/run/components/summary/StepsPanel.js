@@ -5,18 +5,19 @@ import { AppText } from '@/shared/components/AppText';
 import { StepMarker } from '@/shared/components/workout/StepMarker';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors } from '@/shared/theme/tokens';
-import { formatPace, formatSpeed, getUnitLabel } from '@/shared/utils/formatQuantity';
+import { getUnitLabel } from '@/shared/utils/formatQuantity';
 import { formatStepLength } from '@/shared/utils/formatWorkout';
 
 import { ExpandablePanel } from './ExpandablePanel';
 import { SummaryHeaderRow, SummaryRow } from './SummaryRow';
+import { formatStepSpeed } from '../../utils/formatStepSpeed';
 
 const MAX_COLLAPSED_ROW_COUNT = 11;
 
 /** Formats a step as planned or as run. Both are measured in the planned dimension. */
-function formatEffort({ speedKmh, distanceM, durationSec }, { planned, isTreadmill, units }) {
+function formatEffort({ speedKmh, distanceM, durationSec }, { planned, mode, units }) {
   return {
-    speed: (isTreadmill ? formatSpeed : formatPace)(speedKmh, units),
+    speed: formatStepSpeed({ speedKmh }, { mode, units }),
     lengthText: formatStepLength(
       planned.distanceM ? { distanceM, durationSec } : { durationSec },
       units,
@@ -37,13 +38,13 @@ function EffortCell({ speed, lengthText, color }) {
   );
 }
 
-function StepRow({ planned, actual, isTreadmill, color }) {
+function StepResultRow({ planned, actual, mode, color }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const kindName = t(`workout.steps.${planned.kind}`);
   const name = planned.repeatCount ? `${kindName} ${planned.repeatIndex + 1}` : kindName;
-  const plannedEffort = formatEffort(planned, { planned, isTreadmill, units });
-  const actualEffort = actual && formatEffort(actual, { planned, isTreadmill, units });
+  const plannedEffort = formatEffort(planned, { planned, mode, units });
+  const actualEffort = actual && formatEffort(actual, { planned, mode, units });
   const labelKey = actual ? 'summary.steps.row' : 'summary.steps.notRunRow';
 
   return (
@@ -65,7 +66,7 @@ function StepRow({ planned, actual, isTreadmill, color }) {
 }
 
 /** Lists each step of a guided run as planned and as run: by speed, or outdoors by pace. */
-export function StepsPanel({ stepResults, isTreadmill, color }) {
+export function StepsPanel({ stepResults, mode, color }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const paceUnit = t('summary.paceUnit', { unit: getUnitLabel('pace', units) });
@@ -74,7 +75,7 @@ export function StepsPanel({ stepResults, isTreadmill, color }) {
   return (
     <ExpandablePanel
       title={t('summary.steps.title')}
-      unit={isTreadmill ? getUnitLabel('speed', units) : paceUnit}
+      unit={mode === 'treadmill' ? getUnitLabel('speed', units) : paceUnit}
       header={
         <SummaryHeaderRow
           titles={[t('summary.steps.planned'), t('summary.steps.actual')]}
@@ -82,7 +83,7 @@ export function StepsPanel({ stepResults, isTreadmill, color }) {
         />
       }
       rows={stepResults.map((result, stepIndex) => (
-        <StepRow key={stepIndex} {...result} isTreadmill={isTreadmill} color={color} />
+        <StepResultRow key={stepIndex} {...result} mode={mode} color={color} />
       ))}
       collapsedRowCount={Math.min(reachedStepCount, MAX_COLLAPSED_ROW_COUNT)}
     />
