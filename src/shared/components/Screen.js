@@ -10,7 +10,7 @@ import { ScreenScrollView } from './ScreenScrollView';
 /**
  * The frame of every screen: safe areas, keyboard avoidance, a fixed `topBar`, scrolling `children`
  * and a `footer` pinned above the keyboard. With isScrollable off, `children` fill the space with
- * no padding; give screenContentStyle to the list or view inside.
+ * no padding, and keep it when a sheet opens the keyboard; give screenContentStyle to a list inside.
  */
 export function Screen({ topBar, footer, isScrollable = true, children }) {
   const insets = useSafeAreaInsets();
@@ -23,7 +23,7 @@ export function Screen({ topBar, footer, isScrollable = true, children }) {
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       {/* Android is edge-to-edge, so there too the keyboard does not resize the window. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView enabled={isScrollable} behavior="padding" style={styles.fill}>
         {topBar}
         {isScrollable ? (
           <ScreenScrollView contentStyle={styles.content}>{children}</ScreenScrollView>

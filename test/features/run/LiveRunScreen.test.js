@@ -19,6 +19,10 @@ function renderLiveRun({ mode = 'treadmill', isGuided = false, access } = {}) {
   });
 }
 
+function getTextsAndButtons() {
+  return [...screen.getAllByText(/./), ...screen.getAllByRole('button')];
+}
+
 describe('Live Run', () => {
   it('stops counting on Pause', async () => {
     const app = await renderLiveRun();
@@ -39,14 +43,18 @@ describe('Live Run', () => {
     expect(await services.profile.getProfile()).toMatchObject({ voiceCues: false });
   });
 
-  it('re-renders no button on a tick', async () => {
+  it('re-renders only the figures that a tick changes', async () => {
     const app = await renderLiveRun({ isGuided: true });
-    const getButtonProps = () => screen.getAllByRole('button').map((button) => button.props);
-    const propsBeforeTick = getButtonProps();
+    await app.advanceClock(60);
+    const propsBeforeTick = new Set(getTextsAndButtons().map((element) => element.props));
 
     await app.advanceClock(1);
 
-    expect(getButtonProps().filter((props) => !propsBeforeTick.includes(props))).toHaveLength(0);
+    const renderedElements = getTextsAndButtons().filter(
+      ({ props }) => !propsBeforeTick.has(props),
+    );
+    expect(renderedElements).toHaveLength(1);
+    expect(renderedElements[0]).toHaveTextContent('1:01');
   });
 });
 

@@ -28,7 +28,7 @@ export function LiveRunScreen({ navigation }) {
   return (
     <Screen
       isScrollable={false}
-      topBar={<LiveRunTopBar onMinimise={navigation.goBack} />}
+      topBar={<LiveRunTopBar onMinimize={navigation.goBack} />}
       footer={<LiveRunControls isCompact={isCompact} />}
     >
       <View onLayout={handleLayout} style={styles.dashboard}>

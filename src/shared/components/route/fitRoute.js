@@ -6,7 +6,7 @@ const MIN_EXTENT_M = 150;
 function measureRange(values) {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  return { centreM: (min + max) / 2, extentM: Math.max(max - min, MIN_EXTENT_M) };
+  return { centerM: (min + max) / 2, extentM: Math.max(max - min, MIN_EXTENT_M) };
 }
 
 /** Returns `{ x, y, polylineIndex }` in view coordinates: centred, north up and undistorted. */
@@ -19,8 +19,8 @@ export function fitRoute(route, { width, height, padding }) {
     (height - 2 * padding) / yRange.extentM,
   );
   return points.map(({ x, y, polylineIndex }) => ({
-    x: width / 2 + (x - xRange.centreM) * scale,
-    y: height / 2 + (y - yRange.centreM) * scale,
+    x: width / 2 + (x - xRange.centerM) * scale,
+    y: height / 2 + (y - yRange.centerM) * scale,
     polylineIndex,
   }));
 }

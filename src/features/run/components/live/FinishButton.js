@@ -2,12 +2,13 @@ import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable, StyleSheet } from 'react-native';
 
-import { useHoldPress } from '@/features/run/hooks/useHoldPress';
 import { AppText } from '@/shared/components/AppText';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
 import { useHapticPress } from '@/shared/hooks/useHapticPress';
 import { useServices } from '@/shared/hooks/useServices';
 import { applyOpacity, colors, iconSizes, radii, space } from '@/shared/theme/tokens';
+
+import { useHoldPress } from '../../hooks/useHoldPress';
 
 const HOLD_DURATION_MS = 900;
 const RELEASE_DURATION_MS = 150;

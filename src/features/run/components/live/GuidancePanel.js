@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { FittedText } from '@/shared/components/FittedText';
 import { IconRowPanel } from '@/shared/components/IconRowPanel';
 import { Panel } from '@/shared/components/Panel';
@@ -11,6 +10,7 @@ import { colors, space, workoutColors } from '@/shared/theme/tokens';
 import { LiveSpeedProfile } from './LiveSpeedProfile';
 import { StepCountdown } from './StepCountdown';
 import { StepFooter } from './StepFooter';
+import { useLiveRun } from '../../hooks/useLiveRun';
 
 function CurrentStepPanel({ step, isCompact }) {
   const { t } = useTranslation();

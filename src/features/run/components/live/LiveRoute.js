@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRecorderState } from '@/features/run/hooks/useLiveRun';
-import { useLocationAccess } from '@/features/run/hooks/useLocationAccess';
 import { AppText } from '@/shared/components/AppText';
 import { Panel } from '@/shared/components/Panel';
 import { RouteView } from '@/shared/components/route/RouteView';
 import { colors, radii, space, touchSizes } from '@/shared/theme/tokens';
+
+import { useRecorderState } from '../../hooks/useLiveRun';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 
 function BackgroundWarning() {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsRunPaused } from '@/features/run/hooks/useLiveRun';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { useServices } from '@/shared/hooks/useServices';
 import { colors, space } from '@/shared/theme/tokens';
 
 import { FinishButton } from './FinishButton';
+import { useIsRunPaused } from '../../hooks/useLiveRun';
 
 export function LiveRunControls({ isCompact }) {
   const { t } = useTranslation();

@@ -8,13 +8,14 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsRunPaused, useLiveRun } from '@/features/run/hooks/useLiveRun';
-import { useVoiceCues } from '@/features/run/hooks/useVoiceCues';
 import { AppText } from '@/shared/components/AppText';
 import { RoundIconButton } from '@/shared/components/RoundIconButton';
 import { Tag } from '@/shared/components/Tag';
 import { TopBar } from '@/shared/components/TopBar';
 import { colors } from '@/shared/theme/tokens';
+
+import { useIsRunPaused, useLiveRun } from '../../hooks/useLiveRun';
+import { useVoiceCues } from '../../hooks/useVoiceCues';
 
 const SIGNAL_TAG_PROPS = {
   searching: { icon: SatelliteDish, color: colors.info },
@@ -39,11 +40,11 @@ function RunStatus() {
   );
 }
 
-export function LiveRunTopBar({ onMinimise }) {
+export function LiveRunTopBar({ onMinimize }) {
   const { t } = useTranslation();
   const [areCuesOn, setAreCuesOn] = useVoiceCues();
   return (
-    <TopBar backIcon={ChevronDown} backLabel={t('run.live.minimise')} onBack={onMinimise}>
+    <TopBar backIcon={ChevronDown} backLabel={t('run.live.minimise')} onBack={onMinimize}>
       <View aria-live="polite" style={styles.status}>
         <RunStatus />
       </View>

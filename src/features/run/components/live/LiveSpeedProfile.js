@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { SpeedProfile } from '@/shared/components/workout/SpeedProfile';
 import { space } from '@/shared/theme/tokens';
+
+import { useLiveRun } from '../../hooks/useLiveRun';
 
 const SPEED_PROFILE_HEIGHT = 40;
 

@@ -1,9 +1,9 @@
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
-
 import { GuidancePanel } from './GuidancePanel';
-import { LiveDistance, LiveFigureGrid } from './LiveFigures';
+import { LiveDistance } from './LiveDistance';
+import { LiveFigureGrid } from './LiveFigureGrid';
 import { LiveRoute } from './LiveRoute';
 import { RunNoticeGate } from './RunNoticeGate';
+import { useLiveRun } from '../../hooks/useLiveRun';
 
 export function OutdoorDashboard({ isCompact }) {
   const hasPanel = useLiveRun((run) =>

@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { useServices } from '@/shared/hooks/useServices';
 import { colors } from '@/shared/theme/tokens';
 import { formatInstant } from '@/shared/utils/formatDate';
 
+import { useLiveRun } from '../../hooks/useLiveRun';
 import { NoticePanel } from '../NoticePanel';
 
 function FailedFinishNotice() {

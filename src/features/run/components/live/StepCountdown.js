@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { METRES_PER_KM } from '@/domain/units';
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { formatDistance, formatDuration, formatNumber } from '@/shared/utils/formatQuantity';
+
+import { useLiveRun } from '../../hooks/useLiveRun';
 
 /** What is left of the current step: '150 m left', '1.25 km left' or '0:45 left'. */
 export function StepCountdown({ variant }) {

@@ -2,7 +2,6 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable } from '@/shared/components/Touchable';
 import { useProfile } from '@/shared/hooks/useProfile';
@@ -10,6 +9,7 @@ import { useServices } from '@/shared/hooks/useServices';
 import { colors, iconSizes, radii, space, touchSizes } from '@/shared/theme/tokens';
 import { preventBreaksAfterNumbers } from '@/shared/utils/formatText';
 
+import { useLiveRun } from '../../hooks/useLiveRun';
 import { formatStepSpeed } from '../../utils/formatStepSpeed';
 
 const SKIP_HIT_SLOP = { top: touchSizes.running - touchSizes.minimum };

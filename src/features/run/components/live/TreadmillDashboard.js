@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLiveRun } from '@/features/run/hooks/useLiveRun';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import { useServices } from '@/shared/hooks/useServices';
 
 import { GuidancePanel } from './GuidancePanel';
-import { LiveDistance, LiveFigureGrid } from './LiveFigures';
+import { LiveDistance } from './LiveDistance';
+import { LiveFigureGrid } from './LiveFigureGrid';
 import { RunNoticeGate } from './RunNoticeGate';
+import { useLiveRun } from '../../hooks/useLiveRun';
 import { TreadmillControls } from '../treadmill/TreadmillControls';
 
 const MIN_HEIGHT_FOR_LARGE_DISTANCE = 210;

@@ -3,8 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocationAccess } from '@/features/run/hooks/useLocationAccess';
-import { useRunSetup } from '@/features/run/hooks/useRunSetup';
 import { OptionTabs } from '@/shared/components/OptionTabs';
 import { PageTitle } from '@/shared/components/PageTitle';
 import { Screen } from '@/shared/components/Screen';
@@ -16,6 +14,8 @@ import { joinWithDots } from '@/shared/utils/formatText';
 import { OutdoorSetup } from './OutdoorSetup';
 import { SetupFooter } from './SetupFooter';
 import { TreadmillSetup } from './TreadmillSetup';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useRunSetup } from '../../hooks/useRunSetup';
 
 export function RunSetupForm({ topBar, workout, trainingSpeeds }) {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { useHoldPress } from '@/features/run/hooks/useHoldPress';
 import { Touchable } from '@/shared/components/Touchable';
 import { useHapticPress } from '@/shared/hooks/useHapticPress';
 import { colors, iconSizes, touchSizes } from '@/shared/theme/tokens';
+
+import { useHoldPress } from '../../hooks/useHoldPress';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 100;

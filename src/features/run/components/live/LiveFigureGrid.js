@@ -1,72 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { toDisplayDistance } from '@/domain/units';
-import { useIsRunPaused, useLiveRun } from '@/features/run/hooks/useLiveRun';
-import { AppText } from '@/shared/components/AppText';
-import { Metric } from '@/shared/components/Metric';
 import { useProfile } from '@/shared/hooks/useProfile';
-import { colors, space } from '@/shared/theme/tokens';
+import { space } from '@/shared/theme/tokens';
 import {
   formatDuration,
   formatNumber,
   formatPace,
-  formatRunDistance,
   formatSpeed,
   getUnitLabel,
 } from '@/shared/utils/formatQuantity';
 
+import { LiveFigure } from './LiveFigure';
+import { useLiveRun } from '../../hooks/useLiveRun';
+
 // A minimum width keeps a figure in position as it gains digits, and still lets '5:00:00' fit.
 const FIGURE_LAYOUTS = {
-  row: { variant: 'figure', style: { flexGrow: 1, minWidth: '26%' } },
-  smallRow: { variant: 'monoLarge', style: { flexGrow: 1, minWidth: '15%' } },
+  row: { variant: 'figure', style: { minWidth: '29%' } },
+  smallRow: { variant: 'monoLarge', style: { minWidth: '22%' } },
   twoColumns: { variant: 'figure', style: { width: '50%' } },
   large: { variant: 'figureLarge', style: { width: '50%' } },
 };
 const LARGE_TIME_PROPS = { variant: 'figureHuge', style: { width: '100%' } };
-
-// A third digit before the decimal point would not fit at the large size.
-const MAX_LARGE_DISTANCE = 99.99;
-
-/** Re-renders only when the text that `formatValue(run)` returns changes. */
-function LiveFigure({ describeValue, formatValue, label, unit, variant, style, labelStyle }) {
-  const value = useLiveRun(formatValue);
-  const color = useIsRunPaused() ? colors.textLabel : colors.textPrimary;
-  return (
-    <View accessible aria-label={describeValue(value)} style={style}>
-      <Metric align="center" variant={variant} color={color} value={value} unit={unit} />
-      {label && (
-        <AppText variant="label" align="center" style={labelStyle}>
-          {label}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
-export function LiveDistance({ isLarge }) {
-  const { t } = useTranslation();
-  const { units } = useProfile();
-  const unit = getUnitLabel('distance', units);
-  const fitsLargeSize = useLiveRun(
-    (run) => toDisplayDistance(run.distanceM, units) <= MAX_LARGE_DISTANCE,
-  );
-  const sizeProps =
-    isLarge && fitsLargeSize
-      ? {
-          variant: 'figureHero',
-          label: t(`run.live.distanceUnits.${units}`),
-          labelStyle: styles.heroLabel,
-        }
-      : { variant: 'figureHuge', unit };
-  return (
-    <LiveFigure
-      formatValue={(run) => formatRunDistance(run.distanceM, units).value}
-      describeValue={(value) => t('run.live.spoken.distance', { value, unit })}
-      {...sizeProps}
-    />
-  );
-}
 
 /** Time, average pace, outdoor speed and calories. `layout` is a key of FIGURE_LAYOUTS. */
 export function LiveFigureGrid({ layout }) {
@@ -114,9 +69,9 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-around',
     rowGap: space.medium,
+    marginBottom: space.tiny,
     marginHorizontal: -space.medium,
   },
-  // Digits have no descenders, so the label moves up into the unused part of their line.
-  heroLabel: { marginTop: -space.stack, marginBottom: space.stack },
 });
