@@ -33,7 +33,8 @@ export function LaunchGate({ children }) {
   }, [isReady, splashScreen]);
 
   if (!isReady) return null;
-  if (failedQuery)
+  if (failedQuery) {
     return <LaunchErrorScreen error={failedQuery.error} onRetry={failedQuery.refetch} />;
+  }
   return <ProfileContext value={profileQuery.data}>{children}</ProfileContext>;
 }

@@ -1,3 +1,5 @@
+import { openWorkoutSetup, startRun } from '../runActions.mjs';
+
 export const scenes = [
   {
     name: 'launch-newer-database',
@@ -19,6 +21,23 @@ export const scenes = [
       await callControl('restartApp');
       await waitForText("Couldn't open your data");
       await captureScreen('launch-unreadable-database');
+    },
+  },
+  {
+    name: 'render-error',
+    scenario: 'race-goal',
+    expectedError: /Invalid time value/,
+    async run(driver) {
+      const { pressControl, callControl, waitForText, captureScreen } = driver;
+      await openWorkoutSetup(driver);
+      await startRun(driver);
+      await pressControl('Minimise run');
+      await pressControl('Plan');
+      await pressControl('Done');
+      await callControl('queryDatabase', "UPDATE Run SET startedAt = '' WHERE state = 'finished'");
+      await pressControl('View run');
+      await waitForText('Something went wrong');
+      await captureScreen('render-error');
     },
   },
 ];

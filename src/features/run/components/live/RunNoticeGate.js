@@ -7,18 +7,13 @@ import { useServices } from '@/shared/hooks/useServices';
 import { colors } from '@/shared/theme/tokens';
 import { formatInstant } from '@/shared/utils/formatDate';
 
+import { useFinishRun } from '../../hooks/useFinishRun';
 import { useLiveRun } from '../../hooks/useLiveRun';
 import { NoticePanel } from '../NoticePanel';
 
 function FailedFinishNotice() {
   const { t } = useTranslation();
-  const { recorder, showToast } = useServices();
-
-  async function handleRetry() {
-    const { status } = await recorder.finishRun();
-    if (status === 'failed') showToast(t('common.saveFailed'));
-  }
-
+  const finishRun = useFinishRun();
   return (
     <NoticePanel
       icon={CircleAlert}
@@ -26,7 +21,7 @@ function FailedFinishNotice() {
       title={t('run.failedFinish.title')}
       description={t('run.failedFinish.description')}
     >
-      <ActionButton label={t('common.retry')} onPress={handleRetry} />
+      <ActionButton size="running" label={t('common.retry')} onPress={finishRun} />
     </NoticePanel>
   );
 }
