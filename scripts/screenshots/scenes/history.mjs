@@ -114,11 +114,11 @@ export const scenes = [
       await enterText('Incline', '1');
       await captureScreen('add-run-filled');
       await pressControl('Save run');
-      await waitForText('Splits');
+      await waitForText('You added this run');
       await captureScreen('summary-added');
       await pressControl('Done');
       await pressControl('5.20');
-      await waitForText('Splits');
+      await waitForText('You added this run');
       await captureScreen('summary-reopened');
       await pressControl('Back');
       await callControl('queryDatabase', 'DROP TABLE RunStep');

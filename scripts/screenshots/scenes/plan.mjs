@@ -40,7 +40,7 @@ export const scenes = [
       await captureScreen('plan-past-week');
       await captureWorkout(driver, '5K test', 'workout-5k-test');
 
-      await pressControl('Back to this week');
+      await pressControl('Today');
       await pressControl('Tempo run');
       await waitForText('Move');
       await captureScreen('workout-tempo');

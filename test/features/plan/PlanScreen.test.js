@@ -122,7 +122,7 @@ describe('paging', () => {
     await renderSecondWeek();
     await pressButton('Previous week');
 
-    await pressButton('Back to this week');
+    await pressButton('Today');
 
     expect(screen.getByText('22 – 28 March')).toBeOnTheScreen();
   });

@@ -8,12 +8,18 @@ import {
 } from '@test/helpers/planScenarios';
 import { startTreadmillRun } from '@test/helpers/recordRun';
 import { renderPlanTab } from '@test/helpers/renderPlanTab';
-import { pressButton } from '@test/helpers/userActions';
+import { enterText, pressButton } from '@test/helpers/userActions';
 
 async function renderIntervalWorkout(options) {
   const app = await renderPlanTab(options);
   await pressButton(/Intervals/);
   return app;
+}
+
+async function renderMissedWorkout() {
+  await renderPlanTab({ arrange: (app) => setLocalTime(app, '2027-03-22T07:00') });
+  await pressButton('Previous week');
+  await pressButton(/Intervals/);
 }
 
 describe('Workout Detail', () => {
@@ -69,15 +75,6 @@ describe('Workout Detail', () => {
     expect(screen.getByRole('heading', { name: '4.00 km' })).toBeOnTheScreen();
   });
 
-  it('offers neither Start nor Move for a missed workout', async () => {
-    await renderPlanTab({ arrange: (app) => setLocalTime(app, '2027-03-22T07:00') });
-    await pressButton('Previous week');
-
-    await pressButton(/Intervals/);
-
-    expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
-  });
-
   it('says so when a rebuild has removed the workout', async () => {
     const app = await renderIntervalWorkout();
     setLocalTime(app, '2027-03-21T07:00');
@@ -85,6 +82,25 @@ describe('Workout Detail', () => {
     await app.act(() => restartTwentyKmPlan(app));
 
     expect(screen.getByRole('heading', { name: 'Your plan has changed' })).toBeOnTheScreen();
+  });
+});
+
+describe('a missed workout', () => {
+  it('offers neither Start nor Move', async () => {
+    await renderMissedWorkout();
+
+    expect(screen.queryByRole('button', { name: /Start|Move/ })).toBeNull();
+  });
+
+  it('is done by a run that is added from it', async () => {
+    await renderMissedWorkout();
+    await pressButton('Add the run');
+    await enterText('Duration, minutes', '44');
+    await enterText('Distance', '6');
+
+    await pressButton('Save run');
+
+    expect(screen.getByText('Intervals done')).toBeOnTheScreen();
   });
 });
 

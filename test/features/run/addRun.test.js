@@ -40,6 +40,14 @@ describe('Add Run', () => {
     expect(screen.getByLabelText('kcal: 380')).toBeOnTheScreen();
   });
 
+  it('shows no splits, because none were measured', async () => {
+    await openFilledAddRun();
+
+    await pressButton('Save run');
+
+    expect(screen.queryByRole('heading', { name: 'Splits' })).toBeNull();
+  });
+
   it('starts the run at the picked time on the picked date', async () => {
     await openFilledAddRun();
     await pickDate('Date', '2027-03-13T00:00');

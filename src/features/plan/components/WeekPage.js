@@ -1,11 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useTranslation } from 'react-i18next';
 
 import { addLocalDays, DAYS_PER_WEEK } from '@/domain/calendar';
+import { ActionButton } from '@/shared/components/ActionButton';
 import { PageTitle } from '@/shared/components/PageTitle';
 import { PlaceholderPanel } from '@/shared/components/PlaceholderPanel';
-import { RoundIconButton } from '@/shared/components/RoundIconButton';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { formatGoalTitle } from '@/shared/utils/formatGoal';
 
@@ -30,9 +29,10 @@ export function WeekPage({ week, onSelectWeek }) {
     <>
       <PageTitle eyebrow={formatGoalTitle(week.goal, units)} title={t('common.tabs.plan')}>
         {!isCurrent && (
-          <RoundIconButton
-            icon={ChevronsRight}
-            label={t('plan.backToThisWeek')}
+          <ActionButton
+            variant="outlined"
+            size="minimum"
+            label={t('plan.today')}
             onPress={() => onSelectWeek(null)}
           />
         )}

@@ -7,7 +7,6 @@ import { AppText } from '@/shared/components/AppText';
 import { useToday } from '@/shared/hooks/useToday';
 import { workoutColors } from '@/shared/theme/tokens';
 
-/** The main button for a workout that is planned, in progress or done. */
 export function WorkoutAction({ workout }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +29,20 @@ export function WorkoutAction({ workout }) {
         label={t('plan.detail.viewRun')}
         onPress={() => navigation.navigate('RunSummary', { runId: workout.runId })}
       />
+    );
+  }
+  if (workout.state === 'missed') {
+    return (
+      <>
+        <AppText variant="note" align="center">
+          {t('plan.detail.missedHint')}
+        </AppText>
+        <ActionButton
+          variant="outlined"
+          label={t('plan.detail.addRun')}
+          onPress={() => navigation.navigate('AddRun', { localDate: workout.localDate })}
+        />
+      </>
     );
   }
   return (

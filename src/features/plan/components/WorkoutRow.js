@@ -45,9 +45,9 @@ export function WorkoutRow({ workout }) {
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
     >
       {statusTag ? (
-        <Tag {...statusTag} style={[styles.corner, styles.tag]} />
+        <Tag {...statusTag} style={styles.tag} />
       ) : (
-        <View style={styles.corner}>
+        <View style={styles.chevron}>
           <RowChevron />
         </View>
       )}
@@ -57,6 +57,13 @@ export function WorkoutRow({ workout }) {
 
 const styles = StyleSheet.create({
   // Beside the short weekday, so that the title and the metrics keep the row's whole width.
-  corner: { position: 'absolute', top: space.stack, right: space.stack },
-  tag: { paddingHorizontal: space.small, paddingVertical: 1 },
+  tag: {
+    position: 'absolute',
+    top: space.stack,
+    right: space.stack,
+    paddingHorizontal: space.small,
+    paddingVertical: 1,
+  },
+  // Gives the icon's blank sides to the metrics, which then fit one line at 320 points.
+  chevron: { marginLeft: -space.card, marginRight: -space.tiny },
 });

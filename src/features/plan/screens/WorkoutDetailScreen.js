@@ -40,7 +40,7 @@ export function WorkoutDetailScreen({ navigation, route }) {
           {workout && <TopBarAccessory workout={workout} />}
         </TopBar>
       }
-      footer={workout && workout.state !== 'missed' && <WorkoutAction workout={workout} />}
+      footer={workout && <WorkoutAction workout={workout} />}
     >
       <QueryContent query={workoutQuery}>
         {() => (workout ? <WorkoutOverview workout={workout} /> : <WorkoutNotFound />)}

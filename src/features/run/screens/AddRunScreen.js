@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { parseLocalDate } from '@/domain/calendar';
 import { PAST_RUN_DURATION_LIMITS_SEC } from '@/domain/history/runEdits';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { NumberField } from '@/shared/components/form/NumberField';
@@ -21,9 +22,10 @@ import { RunDurationField } from '../components/entry/RunDurationField';
 import { RunStartFields } from '../components/entry/RunStartFields';
 import { combineDateAndTime, parseDistanceM, parseRunDurationSec } from '../utils/runEntryRules';
 
-function createDefaultValues(nowMs) {
-  const now = new Date(nowMs);
-  return { date: now, time: now, duration: toDurationTexts(null), distance: '', incline: '0' };
+function createDefaultValues(nowMs, localDate) {
+  const time = new Date(nowMs);
+  const date = localDate ? parseLocalDate(localDate) : time;
+  return { date, time, duration: toDurationTexts(null), distance: '', incline: '0' };
 }
 
 function getDurationSec({ duration }) {
@@ -39,11 +41,13 @@ function parseEntry(formValues, units) {
   };
 }
 
-export function AddRunScreen({ navigation }) {
+export function AddRunScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const { clock } = useServices().platform;
-  const [defaultValues] = useState(() => createDefaultValues(clock.getTimeMs()));
+  const [defaultValues] = useState(() =>
+    createDefaultValues(clock.getTimeMs(), route.params?.localDate),
+  );
   const { control, handleSubmit } = useForm({ defaultValues });
   const { save, isSaving } = useServiceMutation(
     ({ history }, formValues) => history.addPastRun(parseEntry(formValues, units)),

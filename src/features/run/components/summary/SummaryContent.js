@@ -21,18 +21,15 @@ export function SummaryContent({ summary, isNew, headingAction }) {
     <>
       <RunTotals run={run}>{headingAction}</RunTotals>
       {workout && <MatchedWorkoutPanel run={run} workout={workout} color={color} />}
+      {!isTreadmill && <RouteView route={route} style={styles.route} />}
       {records.length > 0 && <RecordsPanel records={records} isNew={isNew} />}
       {speedChanges.length > 0 && (
         <KeepSpeedsPanel speedChanges={speedChanges} workoutType={run.workoutType} color={color} />
       )}
-      {isTreadmill ? (
-        <TreadmillPanel run={run} segments={segments} color={color} />
-      ) : (
-        <RouteView route={route} style={styles.route} />
-      )}
-      <SplitsPanel splits={splits} color={color} />
-      {stepResults.length > 0 && (
-        <StepsPanel stepResults={stepResults} isTreadmill={isTreadmill} color={color} />
+      {isTreadmill && <TreadmillPanel run={run} segments={segments} color={color} />}
+      {run.isRecorded && <SplitsPanel splits={splits} color={color} />}
+      {stepResults.length > 1 && (
+        <StepsPanel stepResults={stepResults} mode={run.mode} color={color} />
       )}
       {isTreadmill && run.isRecorded && <SegmentsPanel run={run} segments={segments} />}
     </>

@@ -20,9 +20,9 @@ import { formatIncline, formatRunDistance, formatSpeed } from '@/shared/utils/fo
 import { EditDistanceForm } from './EditDistanceForm';
 import { ShortenRunForm } from './ShortenRunForm';
 
-const PROFILE_HEIGHT = 56;
+const SPEED_PROFILE_HEIGHT = 56;
 
-function toProfileStep(segment) {
+function toStep(segment) {
   return { speedKmh: segment.speedKmh, durationSec: getSegmentDurationSec(segment) };
 }
 
@@ -69,7 +69,7 @@ export function TreadmillPanel({ run, segments, color }) {
         <Metric {...formatSpeed(calculateSpeedKmh(run.distanceM, run.durationSec), units)} />
       </LabelRow>
       {segments.length > 1 && (
-        <SpeedProfile steps={segments.map(toProfileStep)} color={color} height={PROFILE_HEIGHT} />
+        <SpeedProfile steps={segments.map(toStep)} color={color} height={SPEED_PROFILE_HEIGHT} />
       )}
       <SourceNote run={run} segments={segments} />
       <View style={styles.buttons}>
