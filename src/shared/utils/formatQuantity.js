@@ -5,7 +5,6 @@ import { roundToDecimals } from '@/domain/math';
 import { calculatePaceSec, SPEED_LIMITS_KMH } from '@/domain/speed';
 import {
   getUnitLengthM,
-  SECONDS_PER_HOUR,
   SECONDS_PER_MINUTE,
   splitDuration,
   toDisplayDistance,
@@ -47,13 +46,9 @@ export function formatDuration(durationSec) {
     : `${minutes}:${padToTwoDigits(seconds)}`;
 }
 
-/** Rounds an estimate to the minute: '37 min', or '2:05 h' from one hour on. */
+/** Returns whole minutes, as a treadmill's timer is set: '1:09' could be read as 69 seconds. */
 export function formatEstimatedDuration(durationSec) {
-  const roundedSec = Math.round(durationSec / SECONDS_PER_MINUTE) * SECONDS_PER_MINUTE;
-  const { hours, minutes } = splitDuration(roundedSec);
-  return roundedSec < SECONDS_PER_HOUR
-    ? createQuantity(String(minutes), i18n.t('units.minutes'))
-    : createQuantity(`${hours}:${padToTwoDigits(minutes)}`, i18n.t('units.hours'));
+  return createQuantity(formatNumber(durationSec / SECONDS_PER_MINUTE), i18n.t('units.minutes'));
 }
 
 /**

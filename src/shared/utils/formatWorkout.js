@@ -1,32 +1,30 @@
+import { roundToDecimals } from '@/domain/math';
 import { getRaceKey } from '@/domain/raceDistances';
-import { METRES_PER_KM, SECONDS_PER_MINUTE } from '@/domain/units';
+import { SECONDS_PER_MINUTE, toDisplayDistance } from '@/domain/units';
 import { isWorkStep } from '@/domain/workoutSteps';
 import { i18n } from '@/shared/i18n/i18n';
 
-import { formatDistance, formatDuration } from './formatQuantity';
+import { getUnitLabel } from './formatQuantity';
 import { joinWithDots } from './formatText';
 
 const MAX_STEP_SHOWN_IN_SECONDS = 90;
 const TYPES_NAMED_BY_REPEATS = ['interval', 'walkrun'];
 
 function formatStepDistance(distanceM, units) {
-  if (distanceM >= METRES_PER_KM) return formatDistance(distanceM, units).text;
+  const distance = toDisplayDistance(distanceM, units);
+  if (units === 'km' && distance < 1) return `${Math.round(distanceM)} ${i18n.t('units.metres')}`;
   // A treadmill that counts miles shows 400 m as 0.25.
-  return units === 'mi'
-    ? formatDistance(distanceM, units, 2).text
-    : `${Math.round(distanceM)} ${i18n.t('units.metres')}`;
+  return `${roundToDecimals(distance, distance < 1 ? 2 : 1)} ${getUnitLabel('distance', units)}`;
 }
 
 function formatStepDuration(durationSec) {
-  if (durationSec % SECONDS_PER_MINUTE === 0) {
-    return `${durationSec / SECONDS_PER_MINUTE} ${i18n.t('units.minutes')}`;
-  }
-  return durationSec <= MAX_STEP_SHOWN_IN_SECONDS
+  const durationMin = durationSec / SECONDS_PER_MINUTE;
+  return durationSec <= MAX_STEP_SHOWN_IN_SECONDS && !Number.isInteger(durationMin)
     ? `${durationSec} ${i18n.t('units.seconds')}`
-    : formatDuration(durationSec);
+    : `${roundToDecimals(durationMin, 1)} ${i18n.t('units.minutes')}`;
 }
 
-/** Returns '400 m', '1.5 km', '90 s', '5 min' or '2:30'. */
+/** Returns '400 m', '1 km', '0.25 mi', '90 s' or '2.5 min'. */
 export function formatStepLength({ distanceM, durationSec }, units) {
   return distanceM ? formatStepDistance(distanceM, units) : formatStepDuration(durationSec);
 }

@@ -35,8 +35,8 @@ describe('formatDuration', () => {
 describe('formatEstimatedDuration', () => {
   it.each([
     [2200, '37 min'],
-    [3590, '1:00 h'],
-    [7500, '2:05 h'],
+    [3590, '60 min'],
+    [7500, '125 min'],
   ])('formats %d s as %s', (durationSec, expectedText) => {
     expect(formatEstimatedDuration(durationSec).text).toBe(expectedText);
   });
