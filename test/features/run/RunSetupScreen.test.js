@@ -105,7 +105,7 @@ describe('loading Run Setup', () => {
 
   it('succeeds on Retry after a failed read', async () => {
     const { platform } = await renderOnboardedApp();
-    platform.database.setFailurePattern(/FROM PlannedWorkout/);
+    platform.database.setFailurePattern(/SELECT/);
     await pressButton('Start');
     platform.database.setFailurePattern(null);
 

@@ -11,21 +11,18 @@ import { useLiveRun } from '../../hooks/useLiveRun';
 export function StepCountdown({ variant }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const remainingM = useLiveRun((run) => run.guidance.remainingM);
-  const remainingSec = useLiveRun((run) => run.guidance.remainingSec);
 
-  if (remainingM === null) {
-    return (
-      <Metric
-        variant={variant}
-        value={formatDuration(remainingSec)}
-        unit={t('run.guidance.timeLeft')}
-      />
-    );
+  function formatRemainder({ guidance: { remainingM, remainingSec } }) {
+    if (remainingM === null) {
+      return { value: formatDuration(remainingSec), unit: t('run.guidance.timeLeft') };
+    }
+    const { value, unit } =
+      units === 'km' && Math.round(remainingM) < METRES_PER_KM
+        ? { value: formatNumber(remainingM), unit: t('units.metres') }
+        : formatDistance(remainingM, units, 2);
+    return { value, unit: t('run.guidance.distanceLeft', { unit }) };
   }
-  const { value, unit } =
-    units === 'km' && Math.round(remainingM) < METRES_PER_KM
-      ? { value: formatNumber(remainingM), unit: t('units.metres') }
-      : formatDistance(remainingM, units, 2);
-  return <Metric variant={variant} value={value} unit={t('run.guidance.distanceLeft', { unit })} />;
+
+  const remainder = useLiveRun(formatRemainder);
+  return <Metric variant={variant} {...remainder} />;
 }
