@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LaunchGate } from './navigation/LaunchGate';
 import { RenderErrorBoundary } from './navigation/RenderErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { DoubleTapGuard } from './shared/components/DoubleTapGuard';
 import { ToastHost } from './shared/components/ToastHost';
 import { ReducedMotionProvider } from './shared/hooks/useReducedMotion';
 import { ServicesContext } from './shared/hooks/useServices';
@@ -34,11 +35,13 @@ export function App({ services }) {
             <SafeAreaProvider>
               <PaperProvider theme={paperTheme}>
                 <ReducedMotionProvider>
-                  <LaunchGate>
-                    <RenderErrorBoundary>
-                      <RootNavigator />
-                    </RenderErrorBoundary>
-                  </LaunchGate>
+                  <DoubleTapGuard>
+                    <LaunchGate>
+                      <RenderErrorBoundary>
+                        <RootNavigator />
+                      </RenderErrorBoundary>
+                    </LaunchGate>
+                  </DoubleTapGuard>
                   <ToastHost />
                 </ReducedMotionProvider>
               </PaperProvider>

@@ -25,6 +25,7 @@ export function createPreviewDriver(page) {
   }
 
   async function pressControl(name, clickOptions) {
+    await page.waitForSelector('[data-testid=touchBlocker]', { hidden: true });
     const control = await findElement(CONTROL_SELECTOR, name);
     await control.scrollIntoView();
     await control.click(clickOptions);

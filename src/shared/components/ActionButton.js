@@ -5,6 +5,8 @@ import { useHapticPress } from '@/shared/hooks/useHapticPress';
 import { textStyles } from '@/shared/theme/textStyles';
 import { colors, fontScaling, iconSizes, radii, space, touchSizes } from '@/shared/theme/tokens';
 
+import { useGuardedPress } from './DoubleTapGuard';
+
 function getVariantProps(variant, accent) {
   return {
     filled: { mode: 'contained', buttonColor: accent ?? colors.brand, textColor: colors.onAccent },
@@ -35,7 +37,7 @@ export function ActionButton({
   onPress,
   style,
 }) {
-  const handlePress = useHapticPress(onPress);
+  const handlePress = useGuardedPress(useHapticPress(onPress));
   const isSmall = size === 'minimum';
   const { fontFamily, fontSize, lineHeight } = isSmall ? textStyles.bodyStrong : textStyles.button;
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getWeekStart } from '@/domain/calendar';
 import { listMoveTargets } from '@/domain/plan/rearrangeWorkouts';
 import { ActionButton } from '@/shared/components/ActionButton';
+import { useGuardedPress } from '@/shared/components/DoubleTapGuard';
 import { ListPanel } from '@/shared/components/ListPanel';
 import { ListRow } from '@/shared/components/ListRow';
 import { BottomSheet } from '@/shared/components/sheet/BottomSheet';
@@ -17,6 +18,7 @@ import { formatDayName } from '../utils/formatDayName';
 
 function MoveTargetRow({ target: { localDate, dayWorkouts }, onPress }) {
   const { t } = useTranslation();
+  const handlePress = useGuardedPress(onPress);
   const title = formatDayName(localDate, useToday());
   const [displacedWorkout] = dayWorkouts;
   const detail = displacedWorkout
@@ -24,7 +26,12 @@ function MoveTargetRow({ target: { localDate, dayWorkouts }, onPress }) {
     : t('plan.move.restDay');
 
   return (
-    <ListRow title={title} detail={detail} aria-label={`${title}, ${detail}`} onPress={onPress} />
+    <ListRow
+      title={title}
+      detail={detail}
+      aria-label={`${title}, ${detail}`}
+      onPress={handlePress}
+    />
   );
 }
 

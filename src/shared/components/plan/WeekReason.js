@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { canKeepLastWeekDistance } from '@/domain/plan/weeklyVolume';
 import { AppText } from '@/shared/components/AppText';
+import { useGuardedPress } from '@/shared/components/DoubleTapGuard';
 import { Panel } from '@/shared/components/Panel';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServiceMutation } from '@/shared/hooks/useServiceMutation';
@@ -25,9 +26,10 @@ function KeepDistanceButton({ distanceM }) {
   const { t } = useTranslation();
   const { units } = useProfile();
   const { save } = useServiceMutation(({ plan }) => plan.keepLastWeekDistance());
+  const handlePress = useGuardedPress(save);
 
   return (
-    <Panel onPress={save} style={styles.button}>
+    <Panel onPress={handlePress} style={styles.button}>
       <AppText variant="bodyStrong" align="center">
         {t('plan.keepDistance')}
       </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
+import { useGuardedPress } from '@/shared/components/DoubleTapGuard';
 import { Touchable } from '@/shared/components/Touchable';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { useServices } from '@/shared/hooks/useServices';
@@ -31,6 +32,7 @@ export function StepFooter({ step, isCompact }) {
   const { recorder } = useServices();
   const isOutdoor = useLiveRun((run) => run.mode === 'outdoor');
   const nextStep = useLiveRun((run) => run.guidance.nextStep);
+  const handleSkip = useGuardedPress(recorder.skipStep);
 
   return (
     <View style={styles.row}>
@@ -51,7 +53,7 @@ export function StepFooter({ step, isCompact }) {
       <Touchable
         aria-label={t('run.guidance.skipStep')}
         hitSlop={SKIP_HIT_SLOP}
-        onPress={recorder.skipStep}
+        onPress={handleSkip}
         style={styles.skipButton}
       >
         <AppText variant="noteStrong">{t('run.guidance.skip')}</AppText>
