@@ -1,24 +1,18 @@
 import { useState } from 'react';
 
-import { SUGGESTED_INCLINE_PCT } from '@/domain/plan/steps/createSteps';
-import { roundToTreadmillSpeed } from '@/domain/speed';
+import { getRunDefaults } from '@/domain/recording/runDefaults';
 import { useProfile } from '@/shared/hooks/useProfile';
 
 /** Holds the choices of Run Setup. A run is guided until the runner has settings of their own. */
-export function useRunSetup({ workout, trainingSpeeds }) {
-  const { units } = useProfile();
-  const [mode, setMode] = useState('treadmill');
+export function useRunSetup(setupData) {
+  const { workout } = setupData;
+  const defaults = getRunDefaults(setupData, useProfile().units);
+  const [mode, setMode] = useState(defaults.mode);
   const [customSettings, setCustomSettings] = useState(null);
-
-  const firstStep = workout?.steps[0];
-  const settings = customSettings ?? {
-    speedKmh: roundToTreadmillSpeed(firstStep?.speedKmh ?? trainingSpeeds.easyKmh, units),
-    inclinePct: firstStep?.inclinePct ?? SUGGESTED_INCLINE_PCT,
-  };
+  const settings = customSettings ?? defaults.settings;
 
   return {
-    workout,
-    trainingSpeeds,
+    ...setupData,
     mode,
     settings,
     isGuided: workout !== null && customSettings === null,

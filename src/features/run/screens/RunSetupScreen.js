@@ -10,16 +10,17 @@ import { useHasLiveRun } from '../hooks/useLiveRun';
 import { useRunSetupData } from '../hooks/useRunSetupData';
 
 export function RunSetupScreen({ navigation, route }) {
+  const { workoutId, raceGoal } = route.params ?? {};
   const { t } = useTranslation();
   const hasLiveRun = useHasLiveRun();
-  const query = useRunSetupData(route.params?.workoutId);
+  const query = useRunSetupData(workoutId);
   const topBar = <TopBar backIcon={X} backLabel={t('common.close')} onBack={navigation.goBack} />;
 
   return (
     <>
       {hasLiveRun && <StackRedirect route={{ name: 'LiveRun' }} />}
       <QueryScreen query={query} topBar={topBar}>
-        {(setupData) => <RunSetupForm topBar={topBar} {...setupData} />}
+        {(setupData) => <RunSetupForm topBar={topBar} setupData={{ ...setupData, raceGoal }} />}
       </QueryScreen>
     </>
   );

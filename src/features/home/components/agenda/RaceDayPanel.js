@@ -36,7 +36,7 @@ export function RaceDayPanel({ goal }) {
       <ActionButton
         label={t('home.start')}
         icon={Play}
-        onPress={() => navigation.navigate('RunSetup')}
+        onPress={() => navigation.navigate('RunSetup', { raceGoal: goal })}
       />
     </Panel>
   );

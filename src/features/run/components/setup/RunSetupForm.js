@@ -8,6 +8,7 @@ import { PageTitle } from '@/shared/components/PageTitle';
 import { Screen } from '@/shared/components/Screen';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { space } from '@/shared/theme/tokens';
+import { formatGoalTitle } from '@/shared/utils/formatGoal';
 import { formatDistance } from '@/shared/utils/formatQuantity';
 import { joinWithDots } from '@/shared/utils/formatText';
 
@@ -17,21 +18,24 @@ import { TreadmillSetup } from './TreadmillSetup';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useRunSetup } from '../../hooks/useRunSetup';
 
-export function RunSetupForm({ topBar, workout, trainingSpeeds }) {
+export function RunSetupForm({ topBar, setupData }) {
   const { t } = useTranslation();
   const { units } = useProfile();
-  const setup = useRunSetup({ workout, trainingSpeeds });
+  const setup = useRunSetup(setupData);
   const locationAccess = useLocationAccess();
   const modeOptions = [
     { value: 'treadmill', label: t('workout.modes.treadmill'), icon: Gauge },
     { value: 'outdoor', label: t('workout.modes.outdoor'), icon: MapPin },
   ];
-  const eyebrow = workout
-    ? joinWithDots([
-        t(`workout.types.${workout.type}`),
-        formatDistance(workout.targetDistanceM, units).text,
-      ])
-    : t('workout.freeRun');
+
+  function formatRunName({ raceGoal, workout }) {
+    if (raceGoal) return joinWithDots([t('plan.raceDay'), formatGoalTitle(raceGoal, units)]);
+    if (!workout) return t('workout.freeRun');
+    return joinWithDots([
+      t(`workout.types.${workout.type}`),
+      formatDistance(workout.targetDistanceM, units).text,
+    ]);
+  }
 
   function handleModeChange(mode) {
     setup.setMode(mode);
@@ -40,7 +44,7 @@ export function RunSetupForm({ topBar, workout, trainingSpeeds }) {
 
   return (
     <Screen topBar={topBar} footer={<SetupFooter setup={setup} locationAccess={locationAccess} />}>
-      <PageTitle eyebrow={eyebrow} title={t('run.setup.title')} />
+      <PageTitle eyebrow={formatRunName(setupData)} title={t('run.setup.title')} />
       <View style={styles.modeTabs}>
         <OptionTabs
           label={t('run.setup.mode')}

@@ -39,6 +39,7 @@ export function SetupFooter({ setup, locationAccess }) {
   );
   const accessStatus = mode === 'outdoor' ? locationAccess.query.data?.status : 'granted';
 
+  if (!accessStatus) return null;
   if (accessStatus === 'undetermined') {
     return <ActionButton label={t('run.location.allow')} onPress={locationAccess.requestAccess} />;
   }
