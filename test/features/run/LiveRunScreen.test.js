@@ -43,6 +43,14 @@ describe('Live Run', () => {
     expect(await services.profile.getProfile()).toMatchObject({ voiceCues: false });
   });
 
+  it('says what counting the gap after a kill would add', async () => {
+    const app = await renderLiveRun();
+
+    await app.restart({ downtimeSec: 1800 });
+
+    expect(screen.getByText(/add the 30 min and 5.0 km since then/)).toBeOnTheScreen();
+  });
+
   it('re-renders only the figures that a tick changes', async () => {
     const app = await renderLiveRun({ isGuided: true });
     await app.advanceClock(60);

@@ -1,12 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/shared/components/ActionButton';
-import { useServices } from '@/shared/hooks/useServices';
 import { colors } from '@/shared/theme/tokens';
-import { formatInstant } from '@/shared/utils/formatDate';
 
+import { InterruptionNotice } from './InterruptionNotice';
 import { useFinishRun } from '../../hooks/useFinishRun';
 import { useLiveRun } from '../../hooks/useLiveRun';
 import { NoticePanel } from '../NoticePanel';
@@ -22,34 +20,6 @@ function FailedFinishNotice() {
       description={t('run.failedFinish.description')}
     >
       <ActionButton size="running" label={t('common.retry')} onPress={finishRun} />
-    </NoticePanel>
-  );
-}
-
-function InterruptionNotice() {
-  const { t } = useTranslation();
-  const { recorder } = useServices();
-  const { canCountGap, stoppedAtMs } = useLiveRun((run) => run.interruption);
-  const time = formatInstant(stoppedAtMs, 'time');
-  return (
-    <NoticePanel
-      icon={History}
-      color={colors.info}
-      title={t('run.recovered.title')}
-      description={
-        canCountGap
-          ? t('run.recovered.gapDescription', { time })
-          : t('run.recovered.description', { time })
-      }
-    >
-      {canCountGap && (
-        <ActionButton
-          size="running"
-          accent={colors.info}
-          label={t('run.recovered.keptRunning')}
-          onPress={recorder.countInterruption}
-        />
-      )}
     </NoticePanel>
   );
 }
