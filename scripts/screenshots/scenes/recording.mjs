@@ -91,7 +91,7 @@ export const scenes = [
       await pressControl('Plan');
       await pressControl('Long run');
       await pressControl('Start workout');
-      await driver.waitForText('Ready to run?');
+      await pressControl('Treadmill');
       await startRun(driver);
       await callControl('advanceClock', 400);
       await captureScreen('live-run-steady');

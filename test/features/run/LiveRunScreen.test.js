@@ -51,9 +51,9 @@ describe('Live Run', () => {
     expect(screen.getByText(/add the 30 min and 5.0 km since then/)).toBeOnTheScreen();
   });
 
-  it('re-renders only the figures that a tick changes', async () => {
+  it('re-renders only the time and the calories on a tick that changes those', async () => {
     const app = await renderLiveRun({ isGuided: true });
-    await app.advanceClock(60);
+    await app.advanceClock(61);
     const propsBeforeTick = new Set(getTextsAndButtons().map((element) => element.props));
 
     await app.advanceClock(1);
@@ -61,8 +61,7 @@ describe('Live Run', () => {
     const renderedElements = getTextsAndButtons().filter(
       ({ props }) => !propsBeforeTick.has(props),
     );
-    expect(renderedElements).toHaveLength(1);
-    expect(renderedElements[0]).toHaveTextContent('1:01');
+    expect(renderedElements.map(({ props }) => props.children[0])).toEqual(['1:02', '11']);
   });
 });
 
