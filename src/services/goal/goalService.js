@@ -1,6 +1,7 @@
 import { selectCurrentGoal } from '@/storage/goalRepository';
 
 import { changeGoal } from './changeGoal';
+import { loadRaceRun } from './loadGoalProgress';
 import { loadOverview } from './loadOverview';
 import { loadPredictionHistory } from './loadPredictionHistory';
 import { loadWeightHistory, recordWeighIn, removeWeighIn } from './weighIns';
@@ -11,6 +12,7 @@ export function createGoalService({ database, commitChange, getToday }) {
     getOverview: () => database.read((connection) => loadOverview(connection, getToday())),
     getPredictionHistory: () =>
       database.read((connection) => loadPredictionHistory(connection, getToday())),
+    getRaceRun: (raceGoal) => database.read((connection) => loadRaceRun(connection, raceGoal)),
     getWeightHistory: () => database.read(loadWeightHistory),
     changeGoal: (newGoal) =>
       commitChange((transaction) => changeGoal(transaction, { newGoal, today: getToday() })),

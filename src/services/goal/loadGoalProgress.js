@@ -31,7 +31,7 @@ async function loadWeightProgress(connection, { goal, week, profile, today }) {
   });
 }
 
-async function loadRaceRun(connection, goal) {
+export async function loadRaceRun(connection, goal) {
   const raceDay = { fromDate: goal.targetDate, toDate: goal.targetDate };
   return findRaceRun(goal, await selectRunsInRange(connection, raceDay));
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { addPastRun } from '@test/helpers/addPastRun';
 import { HALF_MARATHON_GOAL, WEIGHT_GOAL } from '@test/helpers/onboardingAnswers';
 import { closeWeeksAt, recordEasyRun, setLocalTime } from '@test/helpers/planScenarios';
 import { renderPlanTab } from '@test/helpers/renderPlanTab';
@@ -88,6 +89,24 @@ describe('the current week', () => {
     });
 
     expect(screen.getByText('21.1 km · 5:41 /km')).toBeOnTheScreen();
+  });
+
+  it('links a race that was run to its summary', async () => {
+    await renderPlanTab({
+      goal: { ...HALF_MARATHON_GOAL, targetDate: '2027-04-04' },
+      async arrange(app) {
+        setLocalTime(app, '2027-04-04T13:00');
+        await addPastRun(app, {
+          startedAt: '2027-04-04T09:00',
+          distanceM: 21_200,
+          durationSec: 7100,
+        });
+      },
+    });
+
+    await pressButton(/Race day.*1:58:20, Done$/);
+
+    expect(screen.getByRole('heading', { name: '21.20 km' })).toBeOnTheScreen();
   });
 });
 

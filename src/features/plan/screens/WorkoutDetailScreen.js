@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { CenteredMessage } from '@/shared/components/CenteredMessage';
 import { QueryContent } from '@/shared/components/QueryContent';
 import { Screen } from '@/shared/components/Screen';
-import { Tag } from '@/shared/components/Tag';
 import { TopBar } from '@/shared/components/TopBar';
 
 import { MoveWorkoutButton } from '../components/MoveWorkoutButton';
+import { StatusTag } from '../components/StatusTag';
 import { WorkoutAction } from '../components/WorkoutAction';
 import { WorkoutOverview } from '../components/WorkoutOverview';
 import { useWorkout } from '../hooks/useWorkout';
-import { getStatusTag } from '../utils/statusTag';
+import { getWorkoutStatus } from '../utils/getWorkoutStatus';
 
 function TopBarAccessory({ workout }) {
-  const statusTag = getStatusTag(workout);
-  return statusTag ? <Tag {...statusTag} /> : <MoveWorkoutButton workout={workout} />;
+  const status = getWorkoutStatus(workout);
+  return status ? <StatusTag status={status} /> : <MoveWorkoutButton workout={workout} />;
 }
 
 function WorkoutNotFound() {
