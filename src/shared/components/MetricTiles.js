@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: space.tiny,
+    paddingHorizontal: space.tiny / 2,
     paddingVertical: space.medium,
     borderRadius: radii.row,
   },

@@ -36,7 +36,7 @@ export function WeekOverview({ week, onPrevious, onNext }) {
           isDisabled={!onPrevious}
           onPress={onPrevious}
         />
-        <View aria-live="polite" style={styles.dates}>
+        <View collapsable={false} aria-live="polite" style={styles.dates}>
           <AppText variant="rowTitle" role="heading" align="center">
             {week.state === 'current' ? t('plan.thisWeek') : t('plan.weekNumber', { weekNumber })}
           </AppText>

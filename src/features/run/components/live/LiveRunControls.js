@@ -35,7 +35,7 @@ export function LiveRunControls({ isCompact }) {
         style={styles.button}
         {...buttonProps}
       />
-      <FinishButton hasIcon={!isCompact} style={styles.button} />
+      <FinishButton hasIcon={!isCompact} style={isCompact ? styles.button : styles.wideButton} />
     </View>
   );
 }
@@ -43,4 +43,6 @@ export function LiveRunControls({ isCompact }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.stack },
   button: { flex: 1 },
+  // Fits the icon and the label on one line at the largest text size.
+  wideButton: { flex: 1.25 },
 });

@@ -45,7 +45,7 @@ export function LiveRunTopBar({ onMinimize }) {
   const [areCuesOn, setAreCuesOn] = useVoiceCues();
   return (
     <TopBar backIcon={ChevronDown} backLabel={t('run.live.minimise')} onBack={onMinimize}>
-      <View aria-live="polite" style={styles.status}>
+      <View collapsable={false} aria-live="polite" style={styles.status}>
         <RunStatus />
       </View>
       <RoundIconButton

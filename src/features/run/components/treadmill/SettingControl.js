@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.row, borderWidth: 1, borderColor: colors.outline },
   value: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: touchSizes.running,
