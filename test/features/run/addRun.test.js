@@ -64,7 +64,7 @@ describe('Add Run', () => {
 
     await pressButton('Save run');
 
-    expect(screen.getByText('20 September 2026 · 07:00 · Added')).toBeOnTheScreen();
+    expect(screen.getByText('20 September 2026 · 06:00 · Added')).toBeOnTheScreen();
   });
 
   it('returns to the tab that it was opened from on Done', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseLocalDate } from '@/domain/calendar';
 import { PAST_RUN_DURATION_LIMITS_SEC } from '@/domain/history/runEdits';
+import { MS_PER_SECOND, SECONDS_PER_HOUR } from '@/domain/units';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { NumberField } from '@/shared/components/form/NumberField';
 import { UnsavedChangesGuard } from '@/shared/components/form/UnsavedChangesGuard';
@@ -22,8 +23,11 @@ import { RunDurationField } from '../components/entry/RunDurationField';
 import { RunStartFields } from '../components/entry/RunStartFields';
 import { combineDateAndTime, parseDistanceM, parseRunDurationSec } from '../utils/runEntryRules';
 
+// A past run cannot start now, and most last under an hour.
+const DEFAULT_START_OFFSET_MS = SECONDS_PER_HOUR * MS_PER_SECOND;
+
 function createDefaultValues(nowMs, localDate) {
-  const time = new Date(nowMs);
+  const time = new Date(nowMs - DEFAULT_START_OFFSET_MS);
   const date = localDate ? parseLocalDate(localDate) : time;
   return { date, time, duration: toDurationTexts(null), distance: '', incline: '0' };
 }
