@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/shared/components/form/FieldError';
+import { FieldMessage } from '@/shared/components/form/FieldMessage';
 import { Panel } from '@/shared/components/Panel';
 import { useProfile } from '@/shared/hooks/useProfile';
 import { colors, iconSizes, space } from '@/shared/theme/tokens';
@@ -49,7 +49,7 @@ export function SpeedPaceCalculator({ raceGoal, easyKmh }) {
           />
         </View>
         {speedKmh === null ? (
-          <FieldError error={error} />
+          <FieldMessage error={error} />
         ) : (
           <ResultSentence
             align="center"

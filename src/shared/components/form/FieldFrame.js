@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/shared/theme/tokens';
 
 import { AppText } from '../AppText';
-import { FieldError } from './FieldError';
+import { FieldMessage } from './FieldMessage';
 
 /** Puts a label above a form control, and its error or hint below. */
 export function FieldFrame({ ref, label, hint, error, style, children }) {
@@ -11,7 +11,7 @@ export function FieldFrame({ ref, label, hint, error, style, children }) {
     <View ref={ref} collapsable={false} style={[styles.frame, style]}>
       {label && <AppText variant="label">{label}</AppText>}
       {children}
-      <FieldError error={error} hint={hint} />
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

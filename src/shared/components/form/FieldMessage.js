@@ -7,7 +7,7 @@ import { colors, iconSizes, space } from '@/shared/theme/tokens';
 import { AppText } from '../AppText';
 
 /** Shows react-hook-form's `error` under a field, or else the field's optional `hint`. */
-export function FieldError({ error, hint }) {
+export function FieldMessage({ error, hint }) {
   const message = error?.message;
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
