@@ -14,7 +14,7 @@ export function BrowserDatePicker({
 }) {
   const pattern = INPUT_PATTERNS[mode];
 
-  function handleChange(event) {
+  function handleInput(event) {
     const date = parse(event.target.value, pattern, value);
     if (isValid(date)) onChange(date);
   }
@@ -27,7 +27,7 @@ export function BrowserDatePicker({
       defaultValue={format(value, pattern)}
       min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
-      onChange={handleChange}
+      onInput={handleInput}
     />
   );
 }

@@ -1,6 +1,5 @@
 /** Has no foreground service, as on iOS. */
 export function createFakeNotifications() {
-  const shownRunStates = [];
   let visibleRunState = null;
   let isPermissionGranted = true;
 
@@ -10,14 +9,12 @@ export function createFakeNotifications() {
     requestPermission: async () => isPermissionGranted,
     async show(runState) {
       if (!isPermissionGranted) return;
-      shownRunStates.push(runState);
       visibleRunState = runState;
     },
     async clear() {
       visibleRunState = null;
     },
 
-    shownRunStates,
     getVisible: () => visibleRunState,
     setPermission(isGranted) {
       isPermissionGranted = isGranted;
