@@ -8,15 +8,19 @@ const START_TIME = '06:10';
 const SKIPPED_DAY_INTERVAL = 17;
 const OUTDOOR_DAY_INTERVAL = 2;
 const WEIGH_IN_DAY_INTERVAL = 4;
+
+const RECENT_DAY_COUNT = 4;
 const WEIGHT_LOSS_KG_PER_DAY = 0.03;
 
-async function followPlan(app, { localDate, dayIndex }) {
+async function followPlan(app, { localDate, dayIndex, endDate }) {
   const { workouts } = await app.services.plan.getCurrentWeek();
   const workout = workouts.find((candidate) => candidate.localDate === localDate);
   const isSkipped = dayIndex > 0 && dayIndex % SKIPPED_DAY_INTERVAL === 0;
   if (!workout || isSkipped) return;
 
-  const isOutdoors = workout.type === 'easy' && dayIndex % OUTDOOR_DAY_INTERVAL === 0;
+  // Run Setup opens in the last run's mode, and the preview should open on the treadmill.
+  const isRecent = countDaysBetween(localDate, endDate) <= RECENT_DAY_COUNT;
+  const isOutdoors = !isRecent && workout.type === 'easy' && dayIndex % OUTDOOR_DAY_INTERVAL === 0;
   await (isOutdoors ? runWorkoutOutdoors(app, workout) : runWorkoutOnTreadmill(app, workout));
 }
 
@@ -34,6 +38,6 @@ export async function simulateTraining(app, { startDate, endDate }) {
       const weightKg = startWeightKg - dayIndex * WEIGHT_LOSS_KG_PER_DAY + 0.2 * Math.sin(dayIndex);
       await services.goal.logWeight({ localDate, weightKg: roundToDecimals(weightKg, 1) });
     }
-    await followPlan(app, { localDate, dayIndex });
+    await followPlan(app, { localDate, dayIndex, endDate });
   }
 }
