@@ -10,6 +10,8 @@ const PACE_FACTORS = { easy: 1.2, tempo: 1.06, bestEffort: 1, fast: 0.98 };
 const DEFAULT_REFERENCE_SPEED_KMH = DEFAULT_EASY_SPEED_KMH * PACE_FACTORS.easy;
 // A harder step stays at least this multiple of an easier one's speed, even if that was raised.
 const MIN_SPEED_RATIO = 1.04;
+// A run that is faster than all the others by more than this is taken to be mistyped.
+const MAX_PLAUSIBLE_SPEED_RATIO = 1.5;
 
 const WALK_RUN_SPEED_NAMES = {
   warmup: 'warmupWalkKmh',
@@ -23,6 +25,14 @@ export function getSpeedName(stepKind, workoutType) {
   return workoutType === 'walkrun' ? WALK_RUN_SPEED_NAMES[stepKind] : `${stepKind}Kmh`;
 }
 
+function raiseIfPlausible(referenceSpeedKmh, runSpeedKmh) {
+  const maxPlausibleKmh =
+    Math.max(referenceSpeedKmh, DEFAULT_REFERENCE_SPEED_KMH) * MAX_PLAUSIBLE_SPEED_RATIO;
+  return runSpeedKmh > maxPlausibleKmh
+    ? referenceSpeedKmh
+    : Math.max(referenceSpeedKmh, runSpeedKmh);
+}
+
 /** Returns the 5K speed that all training speeds derive from. A slow run never lowers it. */
 export function calculateReferenceSpeed(recent5kSec, qualifyingRuns) {
   const { fiveK } = RACE_DISTANCES_M;
@@ -32,7 +42,9 @@ export function calculateReferenceSpeed(recent5kSec, qualifyingRuns) {
   const runSpeedsKmh = qualifyingRuns.map((run) =>
     calculateSpeedKmh(fiveK, predictRaceTime(run, fiveK)),
   );
-  return Math.max(enteredSpeedKmh, ...runSpeedsKmh);
+  return runSpeedsKmh
+    .sort((first, second) => first - second)
+    .reduce(raiseIfPlausible, enteredSpeedKmh);
 }
 
 /**

@@ -19,6 +19,8 @@ import { chooseWorkoutTypes } from './workoutMix';
 
 const RELATIVE_SIZES = { easy: 1, walkrun: 1, tempo: 1.2, interval: 1.2, test5k: 1.5, long: 2 };
 const LONGER_EASY_RUN_RELATIVE_SIZE = 1.4;
+// With two run days, the usual size would put two thirds of the week into one run.
+const TWO_DAY_LONG_RUN_RATIO = 1.3;
 const PRE_RACE_RUN_RELATIVE_SIZE = 0.6;
 const MAX_LONG_RUN_M = { [RACE_DISTANCES_M.half]: 22000, [RACE_DISTANCES_M.full]: 32000 };
 const MAX_LONG_RUN_SHARE = 0.45;
@@ -77,6 +79,10 @@ export function createSlots(outline, workoutCount) {
   }
   if (outline.goal.kind === 'weight') {
     return ensureLongest({ ...firstSlot, relativeSize: LONGER_EASY_RUN_RELATIVE_SIZE }, otherSlots);
+  }
+  if (outline.days.length === 2) {
+    const relativeSize = otherSlots[0].relativeSize * TWO_DAY_LONG_RUN_RATIO;
+    return limitLongRun([{ ...firstSlot, relativeSize }, ...otherSlots], outline);
   }
   return limitLongRun(slots, outline);
 }

@@ -115,6 +115,12 @@ describe('chosen run days', () => {
     expect(listWorkoutValues(week, 'type')).toEqual(expectedTypes);
   });
 
+  it('share the distance nearly evenly when there are two', () => {
+    const week = buildWeekOfDistance(23000, { runDays: [5, 6] });
+
+    expect(listWorkoutValues(week, 'targetDistanceM')).toEqual([10000, 13000]);
+  });
+
   it('cut the week to what they can hold', () => {
     const week = buildWeekOfDistance(60000, { runDays: [5, 6] });
 

@@ -25,6 +25,24 @@ describe('calculateReferenceSpeed', () => {
   ])('returns the 5K speed for %s', (_description, recent5kSec, runs, expectedKmh) => {
     expect(calculateReferenceSpeed(recent5kSec, runs)).toBeCloseTo(expectedKmh, 2);
   });
+
+  it('ignores a run that is over 1.5 times as fast as all the others', () => {
+    const runs = [
+      { distanceM: 10000, durationSec: 1800 },
+      { distanceM: 5000, durationSec: 1500 },
+    ];
+
+    expect(calculateReferenceSpeed(null, runs)).toBe(12);
+  });
+
+  it('counts a very fast run that a slower one makes plausible', () => {
+    const runs = [
+      { distanceM: 5000, durationSec: 1125 },
+      { distanceM: 5000, durationSec: 1500 },
+    ];
+
+    expect(calculateReferenceSpeed(null, runs)).toBe(16);
+  });
 });
 
 describe('calculateTrainingSpeeds', () => {
