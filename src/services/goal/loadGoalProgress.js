@@ -1,5 +1,5 @@
 import { calculateDailyMeanKcal } from '@/domain/goal/calorieTargets';
-import { countDaysToRace, findRaceRun, isRaceOver } from '@/domain/goal/raceGoal';
+import { countDaysToRace, findRaceRun, isRaceDay, isRaceOver } from '@/domain/goal/raceGoal';
 import { buildPrediction } from '@/domain/goal/racePrediction';
 import {
   calculateKcalPerKm,
@@ -39,10 +39,13 @@ export async function loadRaceRun(connection, goal) {
 async function loadRaceProgress(connection, { goal, today }) {
   const { recent5kSec } = await selectBaseline(connection);
   const qualifyingRuns = await selectQualifyingRuns(connection, getPredictionRange(today));
+  const hasRaceDayBegun = isRaceDay(goal, today) || isRaceOver(goal, today);
+  const raceRun = hasRaceDayBegun ? await loadRaceRun(connection, goal) : null;
   return {
     prediction: buildPrediction(qualifyingRuns, recent5kSec),
     goalEffort: goal.status === 'achieved' ? await selectGoalEffort(connection, goal) : null,
-    raceRun: isRaceOver(goal, today) ? await loadRaceRun(connection, goal) : null,
+    raceRun,
+    isRaceFinished: raceRun !== null || isRaceOver(goal, today),
     daysToRace: countDaysToRace(goal, today),
   };
 }

@@ -112,6 +112,14 @@ describe('sub-2:00 half marathon on 4 April', () => {
     expect(screen.getByRole('heading', { name: 'You finished in 2:07:30' })).toBeOnTheScreen();
   });
 
+  it('shows the finish time of a slower race on race day', async () => {
+    const app = await renderHomeAt('2027-04-04T12:00');
+
+    await app.act(() => addPastRun(app, { distanceM: 21200, durationSec: 7650 }));
+
+    expect(screen.getByRole('heading', { name: 'You finished in 2:07:30' })).toBeOnTheScreen();
+  });
+
   it('shows no gap to the goal once it is over', async () => {
     const app = await renderHomeAt('2027-04-05T07:00');
 

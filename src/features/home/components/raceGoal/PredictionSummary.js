@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isRaceOver } from '@/domain/goal/raceGoal';
 import { RACE_DISTANCES_M } from '@/domain/raceDistances';
 import { AppText } from '@/shared/components/AppText';
 import { GoalGapTag } from '@/shared/components/GoalGapTag';
@@ -19,7 +18,7 @@ import { PredictionSheet } from './PredictionSheet';
 
 const INFO_ICON_SIZE = 16;
 
-export function PredictionSummary({ goal, prediction }) {
+export function PredictionSummary({ goal, prediction, showsGap }) {
   const { t } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -43,9 +42,7 @@ export function PredictionSummary({ goal, prediction }) {
         <LabelRow
           label={isHalfGoal ? t('home.prediction.halfLabel') : t('home.prediction.fullLabel')}
         >
-          {!isRaceOver(goal, today) && (
-            <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />
-          )}
+          {showsGap && <GoalGapTag timeSec={predictedSec} targetTimeSec={goal.targetTimeSec} />}
         </LabelRow>
         <View style={styles.times}>
           <AppText variant="figureLarge">{formatDuration(predictedSec)}</AppText>

@@ -1,7 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import { isRaceOver } from '@/domain/goal/raceGoal';
 import { useToday } from '@/shared/hooks/useToday';
 import { colors } from '@/shared/theme/tokens';
 import { formatDate, formatDayAndMonth } from '@/shared/utils/formatDate';
@@ -14,7 +13,7 @@ import { SectionedPanel } from '../SectionedPanel';
 import { PredictionPrompt } from './PredictionPrompt';
 import { PredictionSummary } from './PredictionSummary';
 
-function RaceOutcome({ goal, goalEffort, raceRun }) {
+function RaceOutcome({ goal, progress: { goalEffort, raceRun, isRaceFinished } }) {
   const { t } = useTranslation();
   const today = useToday();
 
@@ -29,7 +28,7 @@ function RaceOutcome({ goal, goalEffort, raceRun }) {
       />
     );
   }
-  if (!isRaceOver(goal, today)) return null;
+  if (!isRaceFinished) return null;
   return (
     <GoalOutcomePanel
       icon={Flag}
@@ -58,13 +57,14 @@ function RaceCountdown({ raceDate, daysToRace }) {
   );
 }
 
-export function RaceGoal({ goal, progress: { prediction, goalEffort, raceRun, daysToRace } }) {
+export function RaceGoal({ goal, progress }) {
+  const { prediction, isRaceFinished, daysToRace } = progress;
   return (
     <>
-      <RaceOutcome goal={goal} goalEffort={goalEffort} raceRun={raceRun} />
+      <RaceOutcome goal={goal} progress={progress} />
       <SectionedPanel>
         {prediction ? (
-          <PredictionSummary goal={goal} prediction={prediction} />
+          <PredictionSummary goal={goal} prediction={prediction} showsGap={!isRaceFinished} />
         ) : (
           <PredictionPrompt goal={goal} />
         )}
