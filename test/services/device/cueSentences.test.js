@@ -15,7 +15,7 @@ describe('buildDistanceSentence', () => {
 describe('buildStepSentence', () => {
   it.each([
     ['treadmill', 'Tempo. Set speed to 7.5, for 1.9 miles'],
-    ['outdoor', 'Tempo. Target pace 8 minutes, for 1.9 miles'],
+    ['outdoor', 'Tempo, for 1.9 miles. Target pace 8 minutes'],
   ])('uses miles in %s mode when units is mi', (mode, expected) => {
     const step = { kind: 'tempo', speedKmh: 12.07008, distanceM: 3000 };
 

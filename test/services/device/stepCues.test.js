@@ -42,7 +42,7 @@ describe('step cues', () => {
 
     expect(app.platform.speech.spokenTexts).toEqual([
       'Fast in 10 seconds, pace 5 minutes',
-      'Fast, 1 of 2. Target pace 5 minutes, for 200 metres',
+      'Fast, 1 of 2, for 200 metres. Target pace 5 minutes',
     ]);
   });
 

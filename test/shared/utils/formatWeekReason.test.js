@@ -27,7 +27,7 @@ describe('formatWeekReason', () => {
       'Your workouts are as long as they can safely be, so the distance levels off here.',
     ],
     ['taper', "Tapering to 50% of a full week's 40.0 km, to reach race day fresh."],
-    ['race', "Race week: 50% of a full week's 40.0 km, not counting the race."],
+    ['race', "Race week: 50% of a full week's 40.0 km, plus the race itself."],
     ['recovery', "A recovery week at 50% of a full week's 40.0 km."],
   ])('explains the volumeReason %s', (volumeReason, expectedText) => {
     expect(formatWeekReason({ ...WEEK, volumeReason }, 'km')).toBe(expectedText);
