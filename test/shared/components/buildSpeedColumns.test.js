@@ -28,4 +28,12 @@ describe('buildSpeedColumns', () => {
   it('ends the eighth of the 16 columns of steps[1] at position 1.5', () => {
     expect(selectColumns([WARM_UP, TEMPO], TEMPO)[7].endPosition).toBe(1.5);
   });
+
+  it('merges the columns of a short repeat into one', () => {
+    const repeat = { kind: 'fast', speedKmh: 12, durationSec: 180, repeatIndex: 0, repeatCount: 2 };
+
+    const columns = buildSpeedColumns([{ kind: 'warmup', speedKmh: 9, durationSec: 1260 }, repeat]);
+
+    expect(columns.filter(({ step }) => step === repeat)).toMatchObject([{ widthRatio: 0.125 }]);
+  });
 });

@@ -10,7 +10,7 @@ import { buildSpeedColumns } from './buildSpeedColumns';
 import { getStepColor } from './getStepColor';
 
 // The gaps share the rest of the width, so any number of columns fits.
-const TOTAL_COLUMN_WIDTH_PCT = 74;
+const TOTAL_COLUMN_WIDTH_PCT = 78;
 
 /**
  * Draws `steps` as a treadmill console does: time runs to the right, and height is speed. During a
@@ -45,7 +45,7 @@ export function SpeedProfile({ steps, color, height, position, style }) {
         <View
           key={columnIndex}
           style={{
-            width: `${TOTAL_COLUMN_WIDTH_PCT / columns.length}%`,
+            width: `${TOTAL_COLUMN_WIDTH_PCT * column.widthRatio}%`,
             height: height * column.heightRatio,
             borderRadius: radii.column,
             backgroundColor: getColumnColor(column),
