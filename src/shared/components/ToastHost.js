@@ -44,5 +44,12 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: 'auto' },
-  toast: { marginHorizontal: space.gutter, marginTop: space.medium, borderRadius: radii.row },
+  // Tall enough to cover a page title whole, instead of cutting through its letters.
+  toast: {
+    alignItems: 'center',
+    minHeight: 68,
+    marginHorizontal: space.medium,
+    marginTop: space.small,
+    borderRadius: radii.row,
+  },
 });
