@@ -16,3 +16,14 @@ export async function startRun({ pressControl, waitForText }) {
   await pressControl('Start');
   await waitForText('Hold to finish');
 }
+
+/** Adds a run that started an hour ago, from Home, and returns to Home. */
+export async function addPastRun({ enterText, pressControl, waitForText }, { minutes, distance }) {
+  await pressControl('New run');
+  await pressControl('Add a past run');
+  await enterText('Duration, minutes', minutes);
+  await enterText('Distance', distance);
+  await pressControl('Save run');
+  await waitForText('You added this run');
+  await pressControl('Done');
+}

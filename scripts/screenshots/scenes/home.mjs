@@ -1,3 +1,5 @@
+import { addPastRun } from '../runActions.mjs';
+
 const SECONDS_PER_DAY = 86_400;
 
 /** Executes `statements`, then relaunches the app dayCount days later so that Home reads them. */
@@ -6,18 +8,6 @@ async function relaunch({ callControl, waitForText }, { statements = [], dayCoun
   await callControl('restartApp', { downtimeSec: dayCount * SECONDS_PER_DAY });
   await waitForText('Calories burned');
 }
-
-const MARATHON_RUN_STATEMENTS = [
-  `INSERT INTO Run (id, mode, startedAt, endedAt, durationSec, distanceM, kcal, state, localDate, weightKg)
-   VALUES (999, 'treadmill', '2027-03-28T02:00Z', '2027-03-28T06:00Z', 14232, 42195, 3244, 'finished', '2027-03-28', 70)`,
-  'INSERT INTO BestEffort (runId, distanceM, durationSec) VALUES (999, 42195, 14232)',
-  "UPDATE Goal SET status = 'achieved'",
-];
-
-const TODAY_RUN_STATEMENT = `
-  INSERT INTO Run (id, mode, startedAt, endedAt, durationSec, distanceM, kcal, state, localDate, weightKg, plannedWorkoutId)
-  VALUES (999, 'treadmill', '2027-03-18T06:00Z', '2027-03-18T06:12Z', 720, 1840, 152, 'finished', '2027-03-18', 70,
-    (SELECT MAX(id) FROM PlannedWorkout WHERE day = 3))`;
 
 export const scenes = [
   {
@@ -33,15 +23,10 @@ export const scenes = [
       await pressControl('New run');
       await captureScreen('home-new-run-sheet');
 
-      await relaunch(driver, { statements: [TODAY_RUN_STATEMENT] });
+      await pressControl('Close');
+      await addPastRun(driver, { minutes: '12', distance: '1.84' });
       await captureScreen('home-partial-run');
-      await relaunch(driver, {
-        statements: [
-          'UPDATE Run SET distanceM = 8020, durationSec = 2890, kcal = 655 WHERE id = 999',
-          `UPDATE PlannedWorkout SET state = 'done', runId = 999
-           WHERE id = (SELECT plannedWorkoutId FROM Run WHERE id = 999)`,
-        ],
-      });
+      await addPastRun(driver, { minutes: '32', distance: '5.4' });
       await captureScreen('home-done-today');
       await relaunch(driver, { dayCount: 4 });
       await captureScreen('home-keep-distance');
@@ -61,7 +46,7 @@ export const scenes = [
       await captureScreen('home-race-eve');
       await relaunch(driver, { dayCount: 1 });
       await captureScreen('home-race-day');
-      await relaunch(driver, { statements: MARATHON_RUN_STATEMENTS });
+      await addPastRun(driver, { minutes: '237', distance: '42.2' });
       await captureScreen('home-race-achieved');
       await relaunch(driver, {
         statements: ["UPDATE Goal SET status = 'active', targetTimeSec = 12600"],
