@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActiveRunBar } from '@/features/run/components/ActiveRunBar';
@@ -7,7 +8,8 @@ import { colors, radii, space, touchSizes } from '@/shared/theme/tokens';
 
 const ICON_SIZE = 22;
 
-function TabButton({ route, options, isSelected, navigation }) {
+// Memoised, so that a tab change re-renders only the two buttons whose selection changes.
+const TabButton = memo(function TabButton({ route, title, Icon, isSelected, navigation }) {
   function handlePress() {
     // The event lets a list that is already showing scroll to its top.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -17,12 +19,12 @@ function TabButton({ route, options, isSelected, navigation }) {
   return (
     <Touchable
       role="tab"
-      aria-label={options.title}
+      aria-label={title}
       aria-selected={isSelected}
       onPress={handlePress}
       style={styles.tab}
     >
-      {options.tabBarIcon({ color: isSelected ? colors.brand : colors.textLabel, size: ICON_SIZE })}
+      <Icon color={isSelected ? colors.brand : colors.textLabel} size={ICON_SIZE} />
       <AppText
         variant="label"
         color={isSelected ? colors.textPrimary : colors.textLabel}
@@ -30,11 +32,11 @@ function TabButton({ route, options, isSelected, navigation }) {
         allowFontScaling={false}
         style={styles.label}
       >
-        {options.title}
+        {title}
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   return (
@@ -45,7 +47,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           <TabButton
             key={route.key}
             route={route}
-            options={descriptors[route.key].options}
+            title={descriptors[route.key].options.title}
+            Icon={descriptors[route.key].options.Icon}
             isSelected={routeIndex === state.index}
             navigation={navigation}
           />

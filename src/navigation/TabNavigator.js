@@ -38,10 +38,7 @@ export function TabNavigator() {
           key={name}
           name={name}
           component={component}
-          options={{
-            title: t(titleKey),
-            tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
-          }}
+          options={{ title: t(titleKey), Icon }}
         />
       ))}
     </Tab.Navigator>

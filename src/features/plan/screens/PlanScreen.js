@@ -11,8 +11,10 @@ export function PlanScreen({ route }) {
   // null follows the current week, so that the screen moves on with the plan each Monday.
   const [weekStart, setWeekStart] = useState(null);
   // Not useIsFocused: a past week must stay selected while one of its workouts is open above it.
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index].key === route.key);
-  if (!isTabSelected && weekStart !== null) setWeekStart(null);
+  const hasLeftPastWeek = useNavigationState(
+    ({ routes, index }) => weekStart !== null && routes[index].key !== route.key,
+  );
+  if (hasLeftPastWeek) setWeekStart(null);
   const weekQuery = usePlanWeek(weekStart);
 
   return (

@@ -19,7 +19,7 @@ export function ProgressScreen() {
 
   return (
     // Once the overview has loaded, the history list does the scrolling.
-    <Screen isScrollable={!overviewQuery.isSuccess}>
+    <Screen isScrollable={overviewQuery.isError}>
       {overviewQuery.isError && <ProgressTitle />}
       <QueryContent query={overviewQuery}>
         {(overview) => (
