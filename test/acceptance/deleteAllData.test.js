@@ -6,7 +6,7 @@ import { buildOnboardingAnswers } from '@test/helpers/onboardingAnswers';
 import { renderOnboardedApp } from '@test/helpers/renderApp';
 import { openTab } from '@test/helpers/userActions';
 
-describe('acceptance check 12: delete all data', () => {
+describe('deleting all data', () => {
   it('returns to onboarding after two confirmations', async () => {
     const app = await renderOnboardedApp({ arrange: populateAllTables });
 
