@@ -1,13 +1,5 @@
+import { relaunchApp } from '../relaunchApp.mjs';
 import { addPastRun } from '../runActions.mjs';
-
-const SECONDS_PER_DAY = 86_400;
-
-/** Executes `statements`, then relaunches the app dayCount days later so that Home reads them. */
-async function relaunch({ callControl, waitForText }, { statements = [], dayCount = 0 }) {
-  for (const sql of statements) await callControl('queryDatabase', sql);
-  await callControl('restartApp', { downtimeSec: dayCount * SECONDS_PER_DAY });
-  await waitForText('Calories burned');
-}
 
 export const scenes = [
   {
@@ -28,7 +20,7 @@ export const scenes = [
       await captureScreen('home-partial-run');
       await addPastRun(driver, { minutes: '32', distance: '5.4' });
       await captureScreen('home-done-today');
-      await relaunch(driver, { dayCount: 4 });
+      await relaunchApp(driver, { dayCount: 4 });
       await captureScreen('home-keep-distance');
     },
   },
@@ -37,18 +29,18 @@ export const scenes = [
     scenario: 'race-goal',
     async run(driver) {
       const { captureScreen } = driver;
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: ["UPDATE Goal SET targetDate = '2027-03-28'"],
         dayCount: 2,
       });
       await captureScreen('home-race-countdown');
-      await relaunch(driver, { dayCount: 7 });
+      await relaunchApp(driver, { dayCount: 7 });
       await captureScreen('home-race-eve');
-      await relaunch(driver, { dayCount: 1 });
+      await relaunchApp(driver, { dayCount: 1 });
       await captureScreen('home-race-day');
       await addPastRun(driver, { minutes: '237', distance: '42.2' });
       await captureScreen('home-race-achieved');
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: ["UPDATE Goal SET status = 'active', targetTimeSec = 12600"],
         dayCount: 1,
       });
@@ -61,7 +53,7 @@ export const scenes = [
     async run(driver) {
       await driver.waitForText('No runs yet');
       await driver.captureScreen('home-no-runs');
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: [
           "UPDATE Goal SET kind = 'race', raceDistanceM = 21097, targetTimeSec = 8100, targetDate = NULL",
           "UPDATE Profile SET units = 'mi'",
@@ -90,13 +82,13 @@ export const scenes = [
       await driver.waitForText('Goal achieved');
       await captureScreen('home-weight-reached');
 
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: ["UPDATE Goal SET targetDate = '2027-03-14', targetLossKg = 8"],
       });
       await captureScreen('home-weight-overdue');
       await pressControl('Pick a new date');
       await captureScreen('home-new-date-sheet');
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: ["UPDATE Goal SET status = 'achieved', targetLossKg = 1"],
       });
       await captureScreen('home-weight-achieved');
@@ -106,7 +98,7 @@ export const scenes = [
     name: 'home-long-values',
     scenario: 'race-goal',
     async run(driver) {
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: [
           "UPDATE Profile SET units = 'mi', weightKg = 300",
           'UPDATE Run SET kcal = kcal * 12',
@@ -115,7 +107,7 @@ export const scenes = [
         dayCount: 3,
       });
       await driver.captureScreen('home-long-race-values');
-      await relaunch(driver, {
+      await relaunchApp(driver, {
         statements: ["UPDATE Goal SET kind = 'weight', targetLossKg = 75.5, startWeightKg = 300"],
       });
       await driver.captureScreen('home-long-weight-values');

@@ -1,3 +1,5 @@
+import { relaunchApp } from '../relaunchApp.mjs';
+
 // Sixty five-hour runs, three days apart, at the heaviest weight, in miles and pounds.
 const LONG_VALUE_STATEMENTS = [
   `WITH RECURSIVE RunDate (localDate) AS (
@@ -13,11 +15,6 @@ const LONG_VALUE_STATEMENTS = [
   "INSERT OR REPLACE INTO WeighIn VALUES ('2027-03-18', 299.8)",
   "UPDATE Profile SET units = 'mi', weightKg = 299.8",
 ];
-
-async function relaunchWithData({ callControl }, statements) {
-  for (const sql of statements) await callControl('queryDatabase', sql);
-  await callControl('restartApp');
-}
 
 async function tapChart({ page }, title) {
   await page.locator(`.phone [role=img][aria-label^="${title} chart"]`).click();
@@ -41,7 +38,7 @@ export const scenes = [
     async run(driver) {
       const { page, pressControl, captureScreen } = driver;
       // The entered 5K time beats every run of the scenario, which would make the line flat.
-      await relaunchWithData(driver, ['UPDATE FitnessBaseline SET recent5kSec = NULL']);
+      await relaunchApp(driver, { statements: ['UPDATE FitnessBaseline SET recent5kSec = NULL'] });
       await pressControl('Progress');
       await pressControl('Previous week');
       await captureScreen('progress-week');
@@ -72,7 +69,7 @@ export const scenes = [
     name: 'progress-long-values',
     scenario: 'race-goal',
     async run(driver) {
-      await relaunchWithData(driver, LONG_VALUE_STATEMENTS);
+      await relaunchApp(driver, { statements: LONG_VALUE_STATEMENTS });
       await driver.pressControl('Progress');
       await driver.pressControl('Year');
       await driver.pressControl('Previous year');

@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { addPastRun } from '@test/helpers/addPastRun';
-import { setLocalTime, TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
-import { renderOnboardedApp } from '@test/helpers/renderApp';
+import { setLocalTime } from '@test/helpers/planScenarios';
+import { renderHome } from '@test/helpers/renderHome';
 import { pressButton } from '@test/helpers/userActions';
-
-function renderHome(arrange) {
-  return renderOnboardedApp({ fitness: TWENTY_KM_FITNESS, arrange });
-}
 
 describe('this week', () => {
   it('lists the distance and each workout', async () => {
-    await renderHome(addPastRun);
+    await renderHome({ arrange: addPastRun });
 
     expect(screen.getByRole('button', { name: /^This week:/ })).toHaveAccessibleName(
       'This week: 5.0 of 20.0 km. Monday: Easy run, 5.0 km, done. ' +
@@ -28,7 +24,7 @@ describe('this week', () => {
   });
 
   it("returns to last week's distance on request after shrinking", async () => {
-    await renderHome((app) => setLocalTime(app, '2027-03-22T07:00'));
+    await renderHome({ arrange: (app) => setLocalTime(app, '2027-03-22T07:00') });
 
     await pressButton("Keep last week's distance");
 
@@ -44,7 +40,7 @@ describe('"No runs yet"', () => {
   });
 
   it('is absent after a run of any date', async () => {
-    await renderHome((app) => addPastRun(app, { startedAt: '2026-01-01T07:00' }));
+    await renderHome({ arrange: (app) => addPastRun(app, { startedAt: '2026-01-01T07:00' }) });
 
     expect(screen.queryByText('No runs yet')).not.toBeOnTheScreen();
   });
@@ -52,9 +48,9 @@ describe('"No runs yet"', () => {
 
 describe('a failed load', () => {
   it('recovers on Retry', async () => {
-    const { platform } = await renderHome((app) =>
-      app.platform.database.setFailurePattern(/TOTAL/),
-    );
+    const { platform } = await renderHome({
+      arrange: (app) => app.platform.database.setFailurePattern(/TOTAL/),
+    });
     platform.database.setFailurePattern(null);
 
     await pressButton('Retry');

@@ -3,15 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { addPastRun } from '@test/helpers/addPastRun';
-import { setLocalTime, TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
-import { renderOnboardedApp } from '@test/helpers/renderApp';
+import { setLocalTime } from '@test/helpers/planScenarios';
+import { renderHome } from '@test/helpers/renderHome';
 import { pressButton } from '@test/helpers/userActions';
 
 const RUN_ID = 1;
-
-function renderHome(arrange) {
-  return renderOnboardedApp({ fitness: TWENTY_KM_FITNESS, arrange });
-}
 
 function getGauge(name) {
   return screen.getByRole('img', { name });
@@ -24,7 +20,7 @@ function getFillRatio(gauge) {
 
 describe('calorie gauges', () => {
   it("show a run against the plan's targets", async () => {
-    await renderHome(addPastRun);
+    await renderHome({ arrange: addPastRun });
 
     expect(getGauge('Today: 387 of 412 kcal')).toBeOnTheScreen();
     expect(getGauge(/^This week: 387 of /)).toBeOnTheScreen();
@@ -33,7 +29,7 @@ describe('calorie gauges', () => {
 
   it('animate to the burned share of the target', async () => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
-    const app = await renderHome(addPastRun);
+    const app = await renderHome({ arrange: addPastRun });
 
     await app.act(() => jest.advanceTimersByTimeAsync(1000));
 
@@ -41,13 +37,13 @@ describe('calorie gauges', () => {
   });
 
   it('show no target on a rest day', async () => {
-    await renderHome((app) => setLocalTime(app, '2027-03-16T07:00'));
+    await renderHome({ arrange: (app) => setLocalTime(app, '2027-03-16T07:00') });
 
     expect(getGauge('Today: 0 kcal. Rest day')).toBeOnTheScreen();
   });
 
   it("update when a run's distance is edited", async () => {
-    const app = await renderHome(addPastRun);
+    const app = await renderHome({ arrange: addPastRun });
 
     await app.act(() => app.services.history.editRunDistance({ runId: RUN_ID, distanceM: 6000 }));
 
@@ -55,7 +51,7 @@ describe('calorie gauges', () => {
   });
 
   it('update when a run is deleted from its summary', async () => {
-    await renderHome(addPastRun);
+    await renderHome({ arrange: addPastRun });
     await pressButton(/Done today/);
 
     await pressButton('Delete run');

@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { addPastRun } from '@test/helpers/addPastRun';
-import { findWorkout, setLocalTime, TWENTY_KM_FITNESS } from '@test/helpers/planScenarios';
+import { findWorkout, setLocalTime } from '@test/helpers/planScenarios';
 import { startTreadmillRun } from '@test/helpers/recordRun';
-import { renderOnboardedApp } from '@test/helpers/renderApp';
+import { renderHome } from '@test/helpers/renderHome';
 import { pressButton } from '@test/helpers/userActions';
-
-function renderHome(options) {
-  return renderOnboardedApp({ fitness: TWENTY_KM_FITNESS, ...options });
-}
 
 function renderHomeAt(localTime) {
   return renderHome({ arrange: (app) => setLocalTime(app, localTime) });
