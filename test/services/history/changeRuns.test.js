@@ -4,7 +4,7 @@ import { recordOutdoorRun, recordTreadmillRun, startTreadmillRun } from '@test/h
 import { launchOnboardedServices } from '@test/helpers/testServices';
 
 /** The run is 5 km in 30 minutes, and completes the day's workout. */
-async function launchWithTreadmillRun() {
+async function launchWithFinishedRun() {
   const app = await launchOnboardedServices();
   const runId = await recordTreadmillRun(app, { durationSec: 1800, speedKmh: 10 });
   return { ...app.services, runId };
@@ -12,7 +12,7 @@ async function launchWithTreadmillRun() {
 
 describe('editRunDistance', () => {
   it('scales the splits', async () => {
-    const { history, runId } = await launchWithTreadmillRun();
+    const { history, runId } = await launchWithFinishedRun();
 
     await history.editRunDistance({ runId, distanceM: 4000 });
 
@@ -21,7 +21,7 @@ describe('editRunDistance', () => {
   });
 
   it("updates the week's distance", async () => {
-    const { history, plan, runId } = await launchWithTreadmillRun();
+    const { history, plan, runId } = await launchWithFinishedRun();
 
     await history.editRunDistance({ runId, distanceM: 4000 });
 
@@ -29,7 +29,7 @@ describe('editRunDistance', () => {
   });
 
   it('restores the recorded kcal when the recorded distance is entered again', async () => {
-    const { history, runId } = await launchWithTreadmillRun();
+    const { history, runId } = await launchWithFinishedRun();
     await history.editRunDistance({ runId, distanceM: 3000 });
 
     await history.editRunDistance({ runId, distanceM: 5000 });
@@ -38,7 +38,7 @@ describe('editRunDistance', () => {
   });
 
   it('rejects a distanceM that implies more than 25 km/h', async () => {
-    const { history, runId } = await launchWithTreadmillRun();
+    const { history, runId } = await launchWithFinishedRun();
 
     await expect(history.editRunDistance({ runId, distanceM: 50_000 })).rejects.toThrow('tooFast');
   });
@@ -74,7 +74,7 @@ describe('shortenRun', () => {
   });
 
   it('reopens a workout that the run no longer completes', async () => {
-    const { history, runId } = await launchWithTreadmillRun();
+    const { history, runId } = await launchWithFinishedRun();
 
     await history.shortenRun({ runId, durationSec: 300 });
 
@@ -82,7 +82,7 @@ describe('shortenRun', () => {
   });
 
   it.each([59, 1801])('rejects a durationSec of %d', async (durationSec) => {
-    const { history, runId } = await launchWithTreadmillRun();
+    const { history, runId } = await launchWithFinishedRun();
 
     await expect(history.shortenRun({ runId, durationSec })).rejects.toThrow('between 60 and 1800');
   });
@@ -117,7 +117,7 @@ it.each([
   ['shortenRun', (history, runId) => history.shortenRun({ runId, durationSec: 600 })],
   ['deleteRun', (history, runId) => history.deleteRun(runId)],
 ])('%s changes nothing when any statement fails', async (_description, changeRun) => {
-  const { platform, history, runId } = await launchWithTreadmillRun();
+  const { platform, history, runId } = await launchWithFinishedRun();
 
   const statements = await findNonAtomicStatements(platform, () => changeRun(history, runId));
 

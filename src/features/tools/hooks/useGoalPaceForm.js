@@ -25,7 +25,7 @@ function createCustomDistanceRule(units) {
 }
 
 /** Returns null for an invalid custom distance. */
-function parseDistanceM({ distanceKey, customDistance }, units) {
+function getSelectedDistanceM({ distanceKey, customDistance }, units) {
   if (distanceKey !== 'custom') return RACE_DISTANCES_M[distanceKey];
   if (createCustomDistanceRule(units)(customDistance) !== true) return null;
   return fromDisplayDistance(parseDecimal(customDistance).value, units);
@@ -33,7 +33,7 @@ function parseDistanceM({ distanceKey, customDistance }, units) {
 
 /** While the distance is invalid, the time has no limits to check; the distance shows the error. */
 function validateGoalTime(texts, units) {
-  const distanceM = parseDistanceM(texts, units);
+  const distanceM = getSelectedDistanceM(texts, units);
   if (distanceM === null) return true;
   const { min, max } = getGoalTimeLimitsSec(distanceM, units);
   const rangeMessage = i18n.t('tools.goalPace.timeRange', {
@@ -53,7 +53,7 @@ export function useGoalPaceForm(raceGoal) {
     goalTime: toDurationTexts(prefill.durationSec),
   });
 
-  const distanceM = parseDistanceM(texts, units);
+  const distanceM = getSelectedDistanceM(texts, units);
   const durationSec = parseDuration(texts.goalTime).value;
   const rules = {
     customDistance: createCustomDistanceRule(units),
